@@ -1,0 +1,5 @@
+export interface PowerStatus {
+  batteryUse: "unrestricted" | "optimized" | "restricted";
+  /** Whether Android resets the app's permissions after months without use. */
+  canHibernate: boolean;
+}
