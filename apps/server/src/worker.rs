@@ -1,0 +1,52 @@
+use std::fmt::Display;
+use std::time::Duration;
+
+use tokio::sync::Notify;
+use tokio_util::sync::CancellationToken;
+
+/// A background loop that processes work in batches and sleeps when there is none.
+pub struct Worker {
+    name: &'static str,
+    poll_interval: Duration,
+    wakeup: Notify,
+    shutdown: CancellationToken,
+}
+
+impl Worker {
+    pub fn new(name: &'static str, poll_interval: Duration, shutdown: &CancellationToken) -> Self {
+        Self {
+            name,
+            poll_interval,
+            wakeup: Notify::new(),
+            shutdown: shutdown.clone(),
+        }
+    }
+
+    /// Ends the current sleep, or skips the next one.
+    pub fn wake(&self) {
+        self.wakeup.notify_one();
+    }
+
+    /// Calls `process_batch`, which returns its item count, until shutdown. A batch in progress
+    /// always runs to completion.
+    pub async fn run<Error: Display>(&self, process_batch: impl AsyncFn() -> Result<usize, Error>) {
+        while !self.shutdown.is_cancelled() {
+            match process_batch().await {
+                Ok(0) => self.wait_for_work().await,
+                Ok(item_count) => tracing::debug!(worker = self.name, item_count, "batch done"),
+                Err(error) => {
+                    tracing::error!(worker = self.name, "batch failed: {error:#}");
+                    self.wait_for_work().await;
+                }
+            }
+        }
+    }
+
+    async fn wait_for_work(&self) {
+        tokio::select! {
+            () = tokio::time::sleep(self.poll_interval) => {}
+            () = self.wakeup.notified() => {}
+            () = self.shutdown.cancelled() => {}
+        }
+    }
+}
