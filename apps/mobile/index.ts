@@ -1,0 +1,4 @@
+import { registerApp } from "@/registerApp";
+import { createPhoneServices } from "@/services/phone/createPhoneServices";
+
+registerApp(createPhoneServices());

@@ -1,0 +1,50 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { createRelayGateway } from "@/services/relay/relayGateway";
+
+import type { Services } from "../services";
+import { callEvents } from "./callEvents";
+import { callScreening } from "./callScreening";
+import { contactsLookup } from "./contactsLookup";
+import { device } from "./device";
+import { externalApps } from "./externalApps";
+import { logger } from "./logger";
+import { network } from "./network";
+import { createNotifications } from "./notifications";
+import { permissions } from "./permissions";
+import { qrScanner } from "./qrScanner";
+import { scheduler } from "./scheduler";
+import { secretStorage } from "./secretStorage";
+import { smsSender } from "./smsSender";
+import { timePicker } from "./timePicker";
+
+/** A development build reaches the local relay here after `adb reverse tcp:8080 tcp:8080`. */
+const DEFAULT_API_URL = "http://127.0.0.1:8080";
+
+export function createPhoneServices(): Services {
+  const notifications = createNotifications();
+  const pushGateway = createRelayGateway({
+    baseUrl: process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL,
+    secretStorage,
+    getPushToken: () => notifications.getPushToken(),
+  });
+
+  return {
+    callEvents,
+    callScreening,
+    clock: { now: () => Date.now() },
+    contacts: contactsLookup,
+    device,
+    externalApps,
+    logger,
+    network,
+    notifications,
+    permissions,
+    pushGateway,
+    qrScanner,
+    scheduler,
+    smsSender,
+    storage: AsyncStorage,
+    timePicker,
+  };
+}
