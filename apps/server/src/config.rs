@@ -2,6 +2,7 @@ use std::net::SocketAddr;
 use std::num::NonZeroU32;
 
 use clap::Parser;
+use clap::builder::{NonEmptyStringValueParser, TypedValueParser};
 use ipnet::IpNet;
 use reqwest::Url;
 use secrecy::SecretString;
@@ -23,6 +24,7 @@ pub struct Config {
 
     /// Bearer token for the push gateway
     #[arg(long, env, hide_env_values = true)]
+    #[arg(value_parser = NonEmptyStringValueParser::new().map(SecretString::from))]
     pub push_access_token: Option<SecretString>,
 
     /// Alerts that one pairing code may send before it is limited to 6 a minute

@@ -7,6 +7,7 @@ use actix_web::dev::{ServiceFactory, ServiceRequest, ServiceResponse};
 use actix_web::web::Data;
 use actix_web::{App, HttpServer};
 use anyhow::Context;
+use tokio_util::sync::CancellationToken;
 
 use crate::alert_writer::create_alert_writer;
 use crate::api::{AppState, RateLimits};
@@ -14,7 +15,6 @@ use crate::config::Config;
 use crate::push::{PushSender, check_due_receipts, send_due_pushes};
 use crate::store::{connection, retention};
 use crate::worker::Worker;
-use tokio_util::sync::CancellationToken;
 
 /// Migrates the database, then serves the app from `create_app` until a termination signal.
 pub async fn run_server<Factory, Body>(
