@@ -1,0 +1,159 @@
+use std::time::Duration;
+
+use serde_json::json;
+use wiremock::{Request, ResponseTemplate};
+
+use crate::support::client::{Device, OTHER_PUSH_TOKEN, PUSH_TOKEN};
+use crate::support::gateway::{accept_messages, build_failure, build_success, parse_messages};
+use crate::support::{TestRelay, start_with_device};
+
+/// Matches a push that waits for its first retry, but not a leased one.
+const SCHEDULED_RETRIES: &str =
+    "alerts WHERE push_attempt_count > 0 AND push_due_at <= now() + interval '5 seconds'";
+const MAKE_RETRIES_DUE: &str =
+    "UPDATE alerts SET push_due_at = now() WHERE push_due_at IS NOT NULL";
+
+/// Creates an alert whose first push attempt gets `response`, and returns its id.
+async fn attempt_push(relay: &TestRelay, device: &Device, response: ResponseTemplate) -> String {
+    relay.gateway.set_send_responder(response);
+    let message_count = relay.gateway.list_messages().await.len();
+    let id = relay.api.create_alert(device).await;
+    relay.gateway.wait_for_messages(message_count + 1).await;
+    relay.gateway.set_send_responder(accept_messages);
+    id
+}
+
+async fn assert_push_is_retried(response: ResponseTemplate) {
+    let (relay, device) = start_with_device().await;
+    attempt_push(&relay, &device, response).await;
+    relay
+        .database
+        .wait_for_row_count(SCHEDULED_RETRIES, 1)
+        .await;
+
+    relay.database.execute(MAKE_RETRIES_DUE).await;
+
+    assert_final_message_count(&relay, 2).await;
+}
+
+async fn assert_final_message_count(relay: &TestRelay, expected_count: usize) {
+    relay.database.wait_for_empty_push_queue().await;
+    assert_eq!(relay.gateway.list_messages().await.len(), expected_count);
+}
+
+fn build_error_ticket(code: &str) -> ResponseTemplate {
+    build_success(json!([build_failure(code)]))
+}
+
+#[tokio::test]
+async fn push_is_retried_after_429() {
+    assert_push_is_retried(ResponseTemplate::new(429)).await;
+}
+
+#[tokio::test]
+async fn push_is_retried_after_500() {
+    assert_push_is_retried(ResponseTemplate::new(500)).await;
+}
+
+#[tokio::test]
+async fn push_is_retried_after_a_response_without_its_ticket() {
+    assert_push_is_retried(build_success(json!([]))).await;
+}
+
+#[tokio::test]
+async fn push_is_retried_after_a_temporary_error_ticket() {
+    assert_push_is_retried(build_error_ticket("MessageRateExceeded")).await;
+}
+
+#[tokio::test]
+async fn push_is_dropped_after_a_permanent_error_ticket() {
+    let (relay, device) = start_with_device().await;
+
+    attempt_push(&relay, &device, build_error_ticket("MessageTooBig")).await;
+
+    assert_final_message_count(&relay, 1).await;
+}
+
+#[tokio::test]
+async fn unregistered_ticket_clears_the_push_token() {
+    let (relay, device) = start_with_device().await;
+
+    attempt_push(&relay, &device, build_error_ticket("DeviceNotRegistered")).await;
+
+    relay
+        .database
+        .wait_for_row_count("devices WHERE push_token IS NULL", 1)
+        .await;
+}
+
+#[tokio::test]
+async fn push_is_dropped_after_24_hours() {
+    let (relay, device) = start_with_device().await;
+    attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
+    relay
+        .database
+        .wait_for_row_count(SCHEDULED_RETRIES, 1)
+        .await;
+
+    let sql = "UPDATE alerts SET created_at = now() - interval '24 hours', push_due_at = now()";
+    relay.database.execute(sql).await;
+
+    assert_final_message_count(&relay, 1).await;
+}
+
+#[tokio::test]
+async fn acknowledgement_during_a_failing_attempt_cancels_the_retry() {
+    let (mut relay, device) = start_with_device().await;
+    let slow_failure = ResponseTemplate::new(500).set_delay(Duration::from_secs(1));
+    let id = attempt_push(&relay, &device, slow_failure).await;
+
+    relay.api.acknowledge_alerts(&device, &[&id]).await;
+    // Shutdown waits until the attempt is recorded.
+    relay.server.terminate().await;
+
+    assert_final_message_count(&relay, 1).await;
+}
+
+#[tokio::test]
+async fn push_interrupted_by_a_crash_is_sent_when_its_lease_expires() {
+    let (mut relay, device) = start_with_device().await;
+    let stalled_response = ResponseTemplate::new(200).set_delay(Duration::from_mins(1));
+    attempt_push(&relay, &device, stalled_response).await;
+
+    relay.restart().await;
+    let sql = "UPDATE alerts SET push_due_at = push_due_at - interval '30 seconds'";
+    relay.database.execute(sql).await;
+
+    assert_final_message_count(&relay, 2).await;
+}
+
+#[tokio::test]
+async fn token_that_fails_a_whole_request_does_not_block_other_devices() {
+    let (relay, device) = start_with_device().await;
+    let foreign_device = relay.api.register_device(Some(OTHER_PUSH_TOKEN)).await;
+    // Failing both pushes once lets their retries share one batch.
+    attempt_push(&relay, &foreign_device, ResponseTemplate::new(500)).await;
+    attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
+    relay
+        .database
+        .wait_for_row_count(SCHEDULED_RETRIES, 2)
+        .await;
+    relay.gateway.set_send_responder(reject_foreign_token);
+
+    relay.database.execute(MAKE_RETRIES_DUE).await;
+
+    relay.database.wait_for_empty_push_queue().await;
+    let tickets = format!("push_tickets WHERE push_token = '{PUSH_TOKEN}'");
+    assert_eq!(relay.database.count_rows(&tickets).await, 1);
+}
+
+fn reject_foreign_token(request: &Request) -> ResponseTemplate {
+    if parse_messages(request)
+        .iter()
+        .all(|message| message["to"] == PUSH_TOKEN)
+    {
+        return accept_messages(request);
+    }
+    ResponseTemplate::new(400)
+        .set_body_json(json!({ "errors": [{ "code": "PUSH_TOO_MANY_EXPERIENCE_IDS" }] }))
+}

@@ -1,0 +1,99 @@
+use reqwest::Url;
+use sqlx::migrate::MigrateDatabase;
+use sqlx::{AssertSqlSafe, Connection, Executor, PgConnection, Postgres};
+use uuid::Uuid;
+
+use super::wait_until;
+
+const DEFAULT_SERVER_URL: &str = "postgres://localhost?sslmode=disable";
+
+/// A temporary database on the PostgreSQL server in `DATABASE_URL`.
+pub struct TestDatabase {
+    pub url: String,
+    name: String,
+}
+
+impl TestDatabase {
+    pub async fn create() -> Self {
+        let name = format!("ringback_test_{}", Uuid::new_v4().simple());
+        let url = build_database_url(&name);
+        Postgres::create_database(&url)
+            .await
+            .expect("cannot create a database on the PostgreSQL server in DATABASE_URL");
+        Self { url, name }
+    }
+
+    pub async fn execute(&self, sql: &str) {
+        execute_sql(&self.url, sql).await;
+    }
+
+    /// Counts the rows of `source`: a table name with an optional `WHERE` clause.
+    pub async fn count_rows(&self, source: &str) -> i64 {
+        let mut connection = PgConnection::connect(&self.url).await.unwrap();
+        sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {source}")))
+            .fetch_one(&mut connection)
+            .await
+            .unwrap()
+    }
+
+    pub async fn wait_for_row_count(&self, source: &str, expected_count: i64) {
+        let description = format!("{source} has {expected_count} rows");
+        wait_until(&description, async || {
+            self.count_rows(source).await == expected_count
+        })
+        .await;
+    }
+
+    pub async fn wait_for_empty_push_queue(&self) {
+        self.wait_for_row_count("alerts WHERE push_due_at IS NOT NULL", 0)
+            .await;
+    }
+
+    /// Closes this database's connections and refuses new ones.
+    pub async fn begin_outage(&self) {
+        self.set_allow_connections(false).await;
+        let sql = format!(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '{}'",
+            self.name
+        );
+        execute_sql(&build_database_url("postgres"), &sql).await;
+    }
+
+    pub async fn end_outage(&self) {
+        self.set_allow_connections(true).await;
+    }
+
+    async fn set_allow_connections(&self, is_allowed: bool) {
+        let sql = format!(
+            "ALTER DATABASE {} ALLOW_CONNECTIONS {is_allowed}",
+            self.name
+        );
+        execute_sql(&build_database_url("postgres"), &sql).await;
+    }
+}
+
+impl Drop for TestDatabase {
+    fn drop(&mut self) {
+        // `drop` cannot await, and the test's thread already runs a runtime.
+        std::thread::scope(|scope| {
+            scope.spawn(|| {
+                let runtime = tokio::runtime::Runtime::new().unwrap();
+                runtime
+                    .block_on(Postgres::force_drop_database(&self.url))
+                    .unwrap();
+            });
+        });
+    }
+}
+
+fn build_database_url(database_name: &str) -> String {
+    let server_url = std::env::var("DATABASE_URL").unwrap_or(DEFAULT_SERVER_URL.to_owned());
+    let mut url = Url::parse(&server_url).expect("DATABASE_URL is not a URL");
+    url.set_path(database_name);
+    url.into()
+}
+
+async fn execute_sql(database_url: &str, sql: &str) {
+    let mut connection = PgConnection::connect(database_url).await.unwrap();
+    connection.execute(AssertSqlSafe(sql)).await.unwrap();
+}
