@@ -1,3 +1,5 @@
+import { containsNumberSuffix, normalizePhoneNumber } from "./phoneNumber";
+
 export interface ContactNumber {
   /** The number as the user saved it. */
   number: string;
@@ -8,4 +10,25 @@ export interface Contact {
   name: string | null;
   firstName: string | null;
   numbers: readonly ContactNumber[];
+}
+
+export function findContact(
+  contacts: readonly Contact[],
+  normalizedNumber: string,
+  homeRegion: string,
+): Contact | null {
+  const isMatch = ({ number }: ContactNumber): boolean =>
+    containsNumberSuffix(number, normalizedNumber) &&
+    normalizePhoneNumber(number, homeRegion) === normalizedNumber;
+  return contacts.find((contact) => contact.numbers.some(isMatch)) ?? null;
+}
+
+/** Returns the contact's distinct full numbers in E.164 form. */
+export function getFullNumbers(contact: Contact, homeRegion: string): ContactNumber[] {
+  const numbers = new Map<string, ContactNumber>();
+  for (const { number: savedNumber, label } of contact.numbers) {
+    const number = normalizePhoneNumber(savedNumber, homeRegion);
+    if (number?.startsWith("+") && !numbers.has(number)) numbers.set(number, { number, label });
+  }
+  return [...numbers.values()];
 }

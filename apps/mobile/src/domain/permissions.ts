@@ -16,10 +16,11 @@ const DND_PERMISSIONS = ["callScreening", "contacts"] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
+/** With several missing, names `sendSms` first, which users most readily connect with texting. */
 export function findMissingAutomationPermission(
   granted: readonly PermissionName[],
 ): PermissionName | null {
-  return REQUIRED_PERMISSIONS.find((name) => !granted.includes(name)) ?? null;
+  return REQUIRED_PERMISSIONS.findLast((name) => !granted.includes(name)) ?? null;
 }
 
 export function findMissingDndPermission(

@@ -6,7 +6,7 @@ export interface SimCard {
   subscriptionId: number;
   /** Zero-based. */
   slotIndex: number;
-  /** The name that the system settings show for the SIM. */
+  /** The name that the system settings show for the SIM. It may be empty. */
   label: string;
   /** The upper-case ISO 3166-1 alpha-2 code of the SIM's country. */
   region: string | null;
@@ -30,8 +30,11 @@ export function selectSimCard(
   return simCards.find((sim) => sim.isDefaultForSms) ?? { errorCode: "no_default_sim" };
 }
 
+export function getHomeSim(simCards: readonly SimCard[]): SimCard | undefined {
+  return simCards.find((sim) => sim.isDefaultForSms) ?? simCards[0];
+}
+
 /** Returns the region of typed and contact numbers: the SIM's, else the locale's. */
 export function getHomeRegion(simCards: readonly SimCard[], localeRegion: string | null): string {
-  const homeSim = simCards.find((sim) => sim.isDefaultForSms) ?? simCards[0];
-  return homeSim?.region ?? localeRegion ?? FALLBACK_REGION;
+  return getHomeSim(simCards)?.region ?? localeRegion ?? FALLBACK_REGION;
 }

@@ -1,0 +1,63 @@
+import { getCallerNumbers } from "./caller";
+import { isConnectedCall, type CallLogRow } from "./callLog";
+import type { LogEntry } from "./logEntry";
+import { getCallerMembership, type MembershipLookup } from "./numberList";
+import { DAY_MS, toTimestamp } from "./time";
+
+const CALLBACK_WINDOW_MS = 7 * DAY_MS;
+
+/** A caller who still waits to be called back. */
+export interface Callback {
+  latestEntry: LogEntry;
+  callCount: number;
+  firstCallAt: string;
+}
+
+/** Returns the entries that have a number and are recent enough to need a callback. */
+export function getCallbackWindowEntries(entries: readonly LogEntry[], now: number): LogEntry[] {
+  const windowStart = toTimestamp(now - CALLBACK_WINDOW_MS);
+  return entries.filter((entry) => entry.callAt >= windowStart && entry.number !== "");
+}
+
+/**
+ * Returns one callback per number. A followed-up call closes the earlier calls of its number too.
+ * `entries` and the result are ordered from the latest call.
+ */
+export function listCallbacks(
+  entries: readonly LogEntry[],
+  getMembership: MembershipLookup,
+  now: number,
+): Callback[] {
+  const callbacks = new Map<string, Callback>();
+  const closedNumbers = new Set<string>();
+  for (const entry of getCallbackWindowEntries(entries, now)) {
+    const { number, callAt } = entry;
+    const isFollowedUp = entry.followUp !== null || entry.alertHandledAt !== null;
+    if (isFollowedUp || getCallerMembership(entry, getMembership) === "blocked") {
+      closedNumbers.add(number);
+    }
+    if (closedNumbers.has(number)) continue;
+    const callback = callbacks.get(number) ?? { latestEntry: entry, callCount: 0 };
+    callbacks.set(number, { ...callback, callCount: callback.callCount + 1, firstCallAt: callAt });
+  }
+  return [...callbacks.values()];
+}
+
+/** Returns the entries for which `rows` hold a later connected call with the same number. */
+export function findReturnedCalls(
+  entries: readonly LogEntry[],
+  rows: readonly CallLogRow[],
+  homeRegion: string,
+): LogEntry[] {
+  const lastConnectedTimes = new Map<string | null, number>();
+  for (const row of rows.filter(isConnectedCall)) {
+    const { number, homeNumber } = getCallerNumbers(row, homeRegion);
+    for (const reading of [number, homeNumber]) {
+      const previousTime = lastConnectedTimes.get(reading) ?? 0;
+      lastConnectedTimes.set(reading, Math.max(previousTime, row.startedAt));
+    }
+  }
+  return entries.filter(
+    (entry) => (lastConnectedTimes.get(entry.number) ?? 0) > Date.parse(entry.callAt),
+  );
+}
