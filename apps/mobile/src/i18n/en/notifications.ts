@@ -12,7 +12,7 @@ export const notifications = {
     body: "Missing permission: %{permission}. Callers get no text until you allow it.",
   },
   pairingBroken: {
-    title: "Alerts aren't reaching %{assistant}",
+    title: "Alerts aren't reaching your assistant",
     body: "Their code has changed. Ask for the new one and pair again.",
   },
   runFailed: {

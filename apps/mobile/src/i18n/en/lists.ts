@@ -1,0 +1,58 @@
+export const lists = {
+  title: "Lists",
+  shortcut: "Number lists",
+  shortcutCaption: "Whitelist, private and blocked",
+  names: { whitelist: "Whitelist", private: "Private", blocked: "Blocked" },
+  descriptions: {
+    whitelist: "These numbers still ring while Do Not Disturb is on.",
+    private: "These callers are texted and logged, but never shared with your assistant.",
+    blocked: "No text, alert or log entry. They still ring, unless Do Not Disturb is on.",
+  },
+  summaries: {
+    whitelist: "Rings during Do Not Disturb",
+    private: "Hidden from your assistant",
+    blocked: "No text, alert or log entry",
+  },
+  emptyTitles: {
+    whitelist: "Nobody on your whitelist",
+    private: "No private numbers",
+    blocked: "No blocked numbers",
+  },
+  emptyDescriptions: {
+    whitelist: "Add the people who must always get through.",
+    private: "Add family, your doctor or anyone else whose calls are yours alone.",
+    blocked: "Add sales callers, or anyone who shouldn't get an automatic text.",
+  },
+  numberCount: { one: "1 number", other: "%{count} numbers" },
+  addedOn: "Added %{date}",
+  add: "Add",
+  addNumbers: { one: "Add 1 number", other: "Add %{count} numbers" },
+  addTo: "Add to %{list}",
+  added: "Added to %{list}",
+  removed: "%{caller} removed",
+  alreadyListed: "Already in %{list}",
+  listed: "Listed",
+  contacts: {
+    pick: "Choose from contacts",
+    pickCaption: "Add one or all of their numbers",
+    someoneElse: "Choose someone else",
+    noAccess: "Allow contacts access to choose someone. You can still type a number.",
+    noNumber: "%{name} has no full phone number. Type it with the area code instead.",
+    unnamed: "This contact",
+  },
+  move: {
+    title: "Move to %{list}?",
+    current: "%{caller} is in %{list}.",
+    leaving: {
+      whitelist: "They'll no longer be on your whitelist for Do Not Disturb.",
+      private: "Their calls will be shared with your assistant from now on.",
+      blocked: "Their calls will be texted and logged again.",
+    },
+    joining: {
+      whitelist: "They'll ring while Do Not Disturb is on.",
+      private: "Your assistant won't hear of their calls.",
+      blocked: "They'll get no text, alert or log entry.",
+    },
+    confirm: "Move",
+  },
+};

@@ -1,0 +1,45 @@
+export const permissions = {
+  title: "Permissions",
+  required: "Needed to reply · %{grantedCount} of %{totalCount}",
+  optional: "Optional",
+  granted: "Granted",
+  missing: "Missing",
+  missingNamed: "Missing permission: %{permission}",
+  grantNamed: "Grant %{permission}",
+  grantFirst: "Allow “%{permission}” first.",
+  summary: "%{grantedCount} of %{totalCount} granted",
+  continue: "Continue",
+  footnote:
+    "Your contacts and call history stay on this phone. Only the alerts you choose are sent to your assistant.",
+  blockedSteps:
+    "Android won't ask for this. In App info, tap Permissions and allow it. If it's greyed out, first choose “Allow restricted settings” from the menu at the top.",
+  blockedRoleSteps:
+    "Android won't ask for this. In Default apps, choose Ringback as your “Caller ID & spam app”.",
+  names: {
+    phoneState: "Phone state",
+    callLog: "Call log",
+    sendSms: "Send SMS",
+    contacts: "Contacts",
+    notifications: "Notifications",
+    callScreening: "Call screening",
+    dndAccess: "Do Not Disturb access",
+  },
+  purposes: {
+    phoneState: "Notices when a call ends",
+    callLog: "Confirms that it was missed",
+    sendSms: "Sends your reply",
+    contacts: "Greets callers by name",
+    notifications: "Tells you if a text fails",
+    callScreening: "Silences calls for Do Not Disturb",
+    dndAccess: "Warns if your whitelist is muted",
+  },
+  consequences: {
+    phoneState: "Calls go unnoticed",
+    callLog: "Can't see who called",
+    sendSms: "Replies can't be sent",
+    contacts: "Every caller is unknown",
+    notifications: "No word if a text fails",
+    callScreening: "Calls can't be silenced",
+    dndAccess: "Can't spot conflicts",
+  },
+};

@@ -1,0 +1,23 @@
+export const replyRules = {
+  title: "Reply rules",
+  shortcutCaption: "Hours, SIMs and numbers from abroad",
+  hoursSection: "Hours",
+  hours: "Reply hours",
+  hoursOff: "Same replies at any hour",
+  hoursOn: "Your usual messages go out during these hours",
+  closed: "After hours all day",
+  endsOn: "Ends on %{day}",
+  startMinute: "%{day} starts at %{time}",
+  endMinute: "%{day} ends at %{time}",
+  afterHoursSection: "After hours",
+  afterHours: "Reply after hours",
+  afterHoursOn: "Callers get your after-hours message",
+  notTexted: "Logged, but not texted",
+  simSection: "Reply to calls on",
+  simSlot: "SIM %{slot}",
+  foreignSection: "From abroad",
+  foreign: "Text unknown foreign numbers",
+  foreignOn: "International rates may apply",
+  foreignFootnote:
+    "Contacts abroad are still texted. A call that a rule skips is logged with its reason, and your assistant is still alerted.",
+};
