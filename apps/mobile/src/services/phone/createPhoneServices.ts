@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createRelayGateway } from "@/services/relay/relayGateway";
+import { RELAY_URL } from "@/services/relay/relayUrl";
 
 import type { Services } from "../services";
 import { callEvents } from "./callEvents";
@@ -18,13 +19,10 @@ import { secretStorage } from "./secretStorage";
 import { smsSender } from "./smsSender";
 import { timePicker } from "./timePicker";
 
-/** A development build reaches the local relay here after `adb reverse tcp:8080 tcp:8080`. */
-const DEFAULT_API_URL = "http://127.0.0.1:8080";
-
 export function createPhoneServices(): Services {
   const notifications = createNotifications();
   const pushGateway = createRelayGateway({
-    baseUrl: process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL,
+    baseUrl: RELAY_URL,
     secretStorage,
     getPushToken: () => notifications.getPushToken(),
   });
