@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { toast, Toaster } from "sonner-native";
+
+import { Icon } from "./Icon";
+import type { LabelledAction } from "./Section";
+import { Text } from "./Text";
+import { RADIUS, SCREEN_PADDING } from "./theme";
+import { Touchable } from "./Touchable";
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+interface ToastOptions {
+  isError?: boolean;
+  action?: LabelledAction;
+}
+
+export function showToast(text: string, { isError = false, action }: ToastOptions = {}): void {
+  AccessibilityInfo.announceForAccessibility(text);
+  const dismissingAction = action && {
+    label: action.label,
+    onPress: (): void => {
+      toast.dismiss(toastId);
+      action.onPress();
+    },
+  };
+  const toastId = toast.custom(<Toast text={text} isError={isError} action={dismissingAction} />, {
+    duration: isError || action !== undefined ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+/** Toasts appear at the top, where the keyboard cannot cover them. */
+export function ToastHost(): ReactElement {
+  return <Toaster position="top-center" visibleToasts={1} />;
+}
+
+function Toast({ text, isError, action }: ToastOptions & { text: string }): ReactElement {
+  return (
+    <View style={styles.toast}>
+      <Icon name={isError ? "alert-circle" : "checkmark-circle"} color="background" />
+      <Text variant="note" color="background" style={styles.text}>
+        {text}
+      </Text>
+      {action !== undefined && (
+        <Touchable onPress={action.onPress}>
+          <Text variant="control" color="background" isCentered style={styles.action}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    marginHorizontal: SCREEN_PADDING,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.button,
+    backgroundColor: theme.colors.text,
+  },
+  text: { flex: 1, paddingVertical: 14 },
+  action: { textDecorationLine: "underline" },
+}));

@@ -1,0 +1,54 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { ReactElement } from "react";
+
+import { SCREEN_PADDING } from "./theme";
+
+const LIST_STYLE = { flex: 1 };
+
+export interface ListChrome {
+  header?: ReactElement;
+  /** Shown when the list has no items. */
+  emptyState: ReactElement;
+  estimatedItemHeight: number;
+  /** Space for what overlaps the end of the list, such as a floating button. */
+  bottomInset?: number;
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+}
+
+interface VirtualListProps<Item> extends ListChrome {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** Fills the rest of a screen, and mounts only the items near the viewport. */
+export function VirtualList<Item extends { id: string }>({
+  items,
+  renderItem,
+  header,
+  emptyState,
+  estimatedItemHeight,
+  bottomInset = 0,
+  refresh,
+}: VirtualListProps<Item>): ReactElement {
+  return (
+    <LegendList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      recycleItems={false}
+      estimatedItemSize={estimatedItemHeight}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      refreshing={refresh?.isRefreshing}
+      onRefresh={refresh?.onRefresh}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={LIST_STYLE}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: SCREEN_PADDING,
+        paddingBottom: SCREEN_PADDING + bottomInset,
+      }}
+    />
+  );
+}
