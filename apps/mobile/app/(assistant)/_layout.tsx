@@ -1,0 +1,1 @@
+export { AssistantTabs as default } from "@/screens/root/TabLayouts";

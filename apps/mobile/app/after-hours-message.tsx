@@ -1,0 +1,1 @@
+export { AfterHoursMessageScreen as default } from "@/screens/messages/MessagesScreen";

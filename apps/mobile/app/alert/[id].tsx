@@ -1,0 +1,1 @@
+export { AlertSheet as default } from "@/screens/assistant/AlertSheet";

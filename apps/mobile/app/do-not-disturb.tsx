@@ -1,0 +1,1 @@
+export { DoNotDisturbScreen as default } from "@/screens/doNotDisturb/DoNotDisturbScreen";

@@ -1,0 +1,1 @@
+export { LogOptionsSheet as default } from "@/screens/log/LogOptionsSheet";

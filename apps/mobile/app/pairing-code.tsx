@@ -1,0 +1,1 @@
+export { PairingCodeSheet as default } from "@/screens/assistant/PairingCodeSheet";

@@ -1,0 +1,1 @@
+export { ReplyRulesScreen as default } from "@/screens/replyRules/ReplyRulesScreen";

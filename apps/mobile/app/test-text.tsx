@@ -1,0 +1,1 @@
+export { TestTextScreen as default } from "@/screens/health/TestTextScreen";

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+import type { LogEntry } from "@/domain/logEntry";
+import { Avatar } from "@/ui/IconTile";
+
+export function CallerAvatar({ entry }: { entry: LogEntry }): ReactElement {
+  return <Avatar name={entry.name} icon={entry.number === "" ? "eye-off-outline" : undefined} />;
+}

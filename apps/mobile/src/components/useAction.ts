@@ -1,0 +1,57 @@
+import { useState } from "react";
+
+import { updateSettings } from "@/automation/actions/settingsActions";
+import type { App } from "@/automation/app";
+import type { Settings } from "@/domain/settings";
+import { translate, type TranslationKey } from "@/i18n";
+import type { SystemSettingsPage } from "@/services/device";
+import { useConfirmation, type Question } from "@/ui/Dialog";
+import { showToast } from "@/ui/Toast";
+
+import { useApp } from "./appContext";
+
+type Action = (app: App) => Promise<unknown>;
+type RunAction = (action: Action, failureKey?: TranslationKey) => void;
+
+/** Returns a function that runs a user's action and tells the user if it fails. */
+export function useAction(): RunAction {
+  const app = useApp();
+  return (action, failureKey = "common.saveFailed") => {
+    action(app).catch((error: unknown) => {
+      app.services.logger.logError("A user action failed", error);
+      showToast(translate(failureKey), { isError: true });
+    });
+  };
+}
+
+/** Like `useAction`, and also returns whether an action is running. */
+export function useBusyAction(): [isBusy: boolean, runAction: RunAction] {
+  const runAction = useAction();
+  const [isBusy, setIsBusy] = useState(false);
+  const runBusyAction: RunAction = (action, failureKey) => {
+    if (isBusy) return;
+    setIsBusy(true);
+    runAction((app) => action(app).finally(() => setIsBusy(false)), failureKey);
+  };
+  return [isBusy, runBusyAction];
+}
+
+/** Like `useAction`, for a destructive action that runs only if the user confirms `question`. */
+export function useConfirmedAction(): (question: Question, action: Action) => void {
+  const runAction = useAction();
+  const askConfirmation = useConfirmation();
+  return (question, action) =>
+    runAction(async (app) => {
+      if (await askConfirmation({ ...question, isDestructive: true })) await action(app);
+    });
+}
+
+export function useSaveSettings(): (changes: Partial<Settings>) => void {
+  const runAction = useAction();
+  return (changes) => runAction((app) => updateSettings(app, changes));
+}
+
+export function useOpenSystemSettings(): (page: SystemSettingsPage) => void {
+  const runAction = useAction();
+  return (page) => runAction((app) => app.services.device.openSettings(page), "common.openFailed");
+}

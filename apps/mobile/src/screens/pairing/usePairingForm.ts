@@ -1,0 +1,90 @@
+import { useState } from "react";
+
+import { pairAssistant } from "@/automation/actions/pairingActions";
+import type { App } from "@/automation/app";
+import type { RelayOutcome } from "@/automation/ownerRequest";
+import { useSettings } from "@/components/appContext";
+import { useBusyAction } from "@/components/useAction";
+import { useDiscardGuard } from "@/components/useDiscardGuard";
+import { sanitizeLabel } from "@/domain/alert";
+import { formatCodeInput, parsePairingCode } from "@/domain/pairingCode";
+import type { AlertScope } from "@/domain/settings";
+import { translate } from "@/i18n";
+import { showToast } from "@/ui/Toast";
+
+interface PairingFields {
+  code: string;
+  assistantLabel: string;
+  ownerLabel: string;
+  alertScope: AlertScope;
+}
+
+type FieldErrors = Partial<Record<keyof PairingFields, string>>;
+
+interface PairingFormState {
+  fields: PairingFields;
+  errors: FieldErrors;
+  isSending: boolean;
+  isRelayUnavailable: boolean;
+  changeFields: (changes: Partial<PairingFields>) => void;
+  submitForm: () => void;
+}
+
+function validateFields(fields: PairingFields, outcome: RelayOutcome | null): FieldErrors {
+  const errors: FieldErrors = {};
+  const codeResult = parsePairingCode(fields.code);
+  if ("error" in codeResult) errors.code = translate(`pairing.errors.${codeResult.error}`);
+  if (outcome === "not_recognised") errors.code = translate("pairing.errors.not_recognised");
+  for (const name of ["assistantLabel", "ownerLabel"] as const) {
+    if (sanitizeLabel(fields[name]) === "") errors[name] = translate(`pairing.errors.${name}`);
+  }
+  return errors;
+}
+
+export function usePairingForm(initialCode: string, onPaired: () => void): PairingFormState {
+  const settings = useSettings();
+  const [edits, setEdits] = useState<Partial<PairingFields>>({});
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [outcome, setOutcome] = useState<RelayOutcome | null>(null);
+  const [isSending, runAction] = useBusyAction();
+  useDiscardGuard(Object.values(edits).some((value) => value !== ""));
+
+  const fields = {
+    code: formatCodeInput(initialCode),
+    assistantLabel: settings.assistantLabel ?? "",
+    ownerLabel: settings.ownerLabel,
+    alertScope: settings.alertScope,
+    ...edits,
+  };
+
+  async function pairWithFields(app: App): Promise<void> {
+    setHasSubmitted(true);
+    setOutcome(null);
+    const codeResult = parsePairingCode(fields.code);
+    if ("error" in codeResult || Object.keys(validateFields(fields, null)).length > 0) return;
+
+    const assistantLabel = sanitizeLabel(fields.assistantLabel);
+    const relayOutcome = await pairAssistant(app, {
+      assistantToken: codeResult.code,
+      assistantLabel,
+      ownerLabel: sanitizeLabel(fields.ownerLabel),
+      alertScope: fields.alertScope,
+    });
+    setOutcome(relayOutcome);
+    if (relayOutcome !== "accepted") return;
+    showToast(translate("pairing.pairedWith", { assistant: assistantLabel }));
+    onPaired();
+  }
+
+  return {
+    fields,
+    errors: hasSubmitted ? validateFields(fields, outcome) : {},
+    isSending,
+    isRelayUnavailable: outcome === "unavailable",
+    changeFields: (changes) => {
+      setOutcome(null);
+      setEdits((currentEdits) => ({ ...currentEdits, ...changes }));
+    },
+    submitForm: () => runAction(pairWithFields),
+  };
+}

@@ -1,0 +1,67 @@
+import { router, Stack } from "expo-router";
+import { useEffect, type ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { useUnistyles } from "react-native-unistyles";
+
+import { useApp, useAppValue } from "@/components/appContext";
+import type { NotificationTarget } from "@/services/notifications";
+import { SHEET_ROUTE_OPTIONS } from "@/ui/Sheet";
+
+function openTarget(target: NotificationTarget): void {
+  if (target.kind === "home") {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate("/home");
+    return;
+  }
+  const pathname = target.kind === "alert" ? "/alert/[id]" : "/entry/[id]";
+  router.navigate({ pathname, params: { id: target.id } });
+}
+
+export function RootNavigator(): ReactElement {
+  const { device, notifications } = useApp().services;
+  const mode = useAppValue(({ stores }) => stores.settings.get().mode);
+  const { theme } = useUnistyles();
+  const prefersReducedMotion = useReducedMotion();
+
+  useEffect(() => notifications.onNotificationOpened(openTarget), [notifications]);
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: prefersReducedMotion ? "none" : "default",
+        contentStyle: { backgroundColor: theme.colors.background },
+      }}
+    >
+      {/* A route that a guard removes gives way to the first route that remains. */}
+      <Stack.Protected guard={mode === null}>
+        <Stack.Screen name="index" options={{ animation: "fade" }} />
+      </Stack.Protected>
+
+      <Stack.Protected guard={mode === "owner"}>
+        <Stack.Screen name="(owner)" options={{ animation: "fade" }} />
+        <Stack.Screen name="add-number" />
+        <Stack.Screen name="after-hours-message" />
+        <Stack.Screen name="callbacks" />
+        <Stack.Screen name="do-not-disturb" />
+        <Stack.Screen name="health" />
+        <Stack.Screen name="messages" />
+        <Stack.Screen name="pairing" />
+        <Stack.Screen name="reply-rules" />
+        <Stack.Screen name="test-text" />
+        <Stack.Screen name="entry/[id]" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="log-options" options={SHEET_ROUTE_OPTIONS} />
+      </Stack.Protected>
+
+      <Stack.Protected guard={mode === "assistant"}>
+        <Stack.Screen name="(assistant)" options={{ animation: "fade" }} />
+        <Stack.Screen name="alert/[id]" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="pairing-code" options={SHEET_ROUTE_OPTIONS} />
+      </Stack.Protected>
+
+      <Stack.Protected guard={mode !== "assistant" && device.supportsOwnerMode}>
+        <Stack.Screen name="permissions" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

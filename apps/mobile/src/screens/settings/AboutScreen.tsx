@@ -1,0 +1,59 @@
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { translate } from "@/i18n";
+import { RowGroup } from "@/ui/Card";
+import { EmptyState } from "@/ui/EmptyState";
+import { BackHeader } from "@/ui/Header";
+import { Row } from "@/ui/Row";
+import { Screen } from "@/ui/Screen";
+import { Section } from "@/ui/Section";
+
+const SECTIONS = [
+  {
+    name: "privacy",
+    facts: [
+      { name: "onPhone", icon: "phone-portrait-outline" },
+      { name: "shared", icon: "paper-plane-outline" },
+      { name: "erased", icon: "trash-outline" },
+    ],
+  },
+  {
+    name: "limits",
+    facts: [
+      { name: "flooding", icon: "speedometer-outline" },
+      { name: "costs", icon: "wallet-outline" },
+      { name: "late", icon: "hourglass-outline" },
+      { name: "history", icon: "albums-outline" },
+    ],
+  },
+] as const;
+
+export function AboutScreen(): ReactElement {
+  const version = Constants.expoConfig?.version ?? "";
+  return (
+    <Screen header={<BackHeader title={translate("settings.about.title")} />}>
+      <View>
+        <EmptyState
+          title={translate("common.appName")}
+          description={translate("settings.about.version", { version })}
+        />
+      </View>
+      {SECTIONS.map((section) => (
+        <Section key={section.name} title={translate(`settings.about.${section.name}`)}>
+          <RowGroup>
+            {section.facts.map(({ name, icon }) => (
+              <Row
+                key={name}
+                icon={icon}
+                title={translate(`settings.about.${name}`)}
+                caption={translate(`settings.about.${name}Caption`)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}
