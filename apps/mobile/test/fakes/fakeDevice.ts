@@ -1,0 +1,48 @@
+import type { PowerStatus } from "@/domain/health";
+import type { SimCard } from "@/domain/simCard";
+import type { Device, SystemSettingsPage } from "@/services/device";
+
+export const PERSONAL_SIM: SimCard = {
+  subscriptionId: 1,
+  slotIndex: 0,
+  label: "Personal",
+  region: "US",
+  isDefaultForSms: true,
+};
+
+export const WORK_SIM: SimCard = {
+  subscriptionId: 7,
+  slotIndex: 1,
+  label: "Work",
+  region: "US",
+  isDefaultForSms: false,
+};
+
+export class FakeDevice implements Device {
+  supportsOwnerMode = true;
+  localeRegion: string | null = "US";
+  is24HourClock = false;
+  simCards: SimCard[] = [PERSONAL_SIM];
+  powerStatus: PowerStatus = { batteryUse: "unrestricted", canHibernate: false };
+  openedSettingsPages: SystemSettingsPage[] = [];
+
+  getLocaleRegion(): string | null {
+    return this.localeRegion;
+  }
+
+  uses24HourClock(): boolean {
+    return this.is24HourClock;
+  }
+
+  async getSimCards(): Promise<SimCard[]> {
+    return this.simCards;
+  }
+
+  async getPowerStatus(): Promise<PowerStatus> {
+    return this.powerStatus;
+  }
+
+  async openSettings(page: SystemSettingsPage): Promise<void> {
+    this.openedSettingsPages.push(page);
+  }
+}
