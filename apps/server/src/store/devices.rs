@@ -90,7 +90,15 @@ pub async fn update_pairing_code(
     Ok(())
 }
 
+/// Deletes the alerts first, because the foreign key's cascade locks them in no defined order.
 pub async fn delete_device(pool: &PgPool, device_id: i64) -> sqlx::Result<()> {
+    let query = sqlx::query!(
+        "DELETE FROM alerts WHERE (device_id, id) IN (
+            SELECT device_id, id FROM alerts WHERE device_id = $1 ORDER BY id FOR UPDATE
+        )",
+        device_id,
+    );
+    run_with_timeout(query.execute(pool)).await?;
     let query = sqlx::query!("DELETE FROM devices WHERE id = $1", device_id);
     run_with_timeout(query.execute(pool)).await?;
     Ok(())

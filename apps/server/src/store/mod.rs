@@ -1,6 +1,6 @@
 //! Every SQL statement. Each one is its own transaction.
 //!
-//! An update that waits for locks on several alerts takes them in primary key order, which
+//! A statement that waits for locks on several alerts takes them in primary key order, which
 //! prevents deadlocks between requests, workers and replicas.
 
 pub mod alerts;

@@ -81,7 +81,8 @@ pub async fn record_push_attempts(pool: &PgPool, attempts: &[PushAttempt<'_>]) -
         collect_column(attempts, |attempt| attempt.ticket_id.as_deref()) as _,
         collect_column(attempts, |attempt| Some(attempt.retry_delay?.as_secs_f64())) as _,
     );
-    run_with_timeout(query.execute(pool)).await?;
+    // A plan cached while `alerts` was small scans the whole table until the next ANALYZE.
+    run_with_timeout(query.persistent(false).execute(pool)).await?;
     Ok(())
 }
 
