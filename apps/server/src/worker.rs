@@ -4,6 +4,8 @@ use std::time::Duration;
 use tokio::sync::Notify;
 use tokio_util::sync::CancellationToken;
 
+const MAX_RETRY_DELAY: Duration = Duration::from_secs(10);
+
 /// A background loop that processes work in batches and sleeps when there is none.
 pub struct Worker {
     name: &'static str,
@@ -32,19 +34,20 @@ impl Worker {
     pub async fn run<Error: Display>(&self, process_batch: impl AsyncFn() -> Result<usize, Error>) {
         while !self.shutdown.is_cancelled() {
             match process_batch().await {
-                Ok(0) => self.wait_for_work().await,
+                Ok(0) => self.wait_for_work(self.poll_interval).await,
                 Ok(item_count) => tracing::debug!(worker = self.name, item_count, "batch done"),
                 Err(error) => {
                     tracing::error!(worker = self.name, "batch failed: {error:#}");
-                    self.wait_for_work().await;
+                    self.wait_for_work(self.poll_interval.min(MAX_RETRY_DELAY))
+                        .await;
                 }
             }
         }
     }
 
-    async fn wait_for_work(&self) {
+    async fn wait_for_work(&self, timeout: Duration) {
         tokio::select! {
-            () = tokio::time::sleep(self.poll_interval) => {}
+            () = tokio::time::sleep(timeout) => {}
             () = self.wakeup.notified() => {}
             () = self.shutdown.cancelled() => {}
         }
