@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from "@/screens/WelcomeScreen";
+export { StartRedirect as default } from "@/screens/root/StartRedirect";

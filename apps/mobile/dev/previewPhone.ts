@@ -3,7 +3,7 @@ import { FakePhone } from "@test/fakes/fakePhone";
 
 import type { PushGateway } from "@/services/pushGateway";
 import { createRelayGateway } from "@/services/relay/relayGateway";
-import { RELAY_URL } from "@/services/relay/relayUrl";
+import { getRelayUrl } from "@/services/relay/relayUrl";
 
 import { FakePushGateway } from "./fakePushGateway";
 import { restoreSnapshot, saveSnapshot } from "./phoneSnapshot";
@@ -17,7 +17,7 @@ const SECRET_KEY = `phone-${PHONE_ID}/deviceSecret`;
 
 function connectToServer(getPhone: () => FakePhone): PushGateway {
   return createRelayGateway({
-    baseUrl: RELAY_URL,
+    baseUrl: getRelayUrl(),
     fetch: (request) =>
       getPhone().isAirplaneModeOn
         ? Promise.reject(new Error("Airplane mode is on"))

@@ -13,6 +13,11 @@
   scrollbar-width: none;
 }
 
+/* A phone's multiline field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 .simulator,
 dialog {
   box-sizing: border-box;

@@ -14,6 +14,8 @@ import { LinkRow, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 
+const TALL_SCREEN_HEIGHT = 760;
+
 async function startAssistantMode(app: App): Promise<void> {
   await updateSettings(app, { mode: "assistant" });
   await requestPermission(app, "notifications");
@@ -27,7 +29,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen>
       <View style={styles.introduction}>
-        <Mark size={Math.min(288, Math.round(height * 0.3))} />
+        <Mark size={height < TALL_SCREEN_HEIGHT ? 144 : 280} />
         <Text variant="display" role="heading" isCentered style={styles.title}>
           {translate("welcome.title")}
         </Text>

@@ -44,7 +44,14 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderRadius: RADIUS.button,
     backgroundColor: theme.colors[`${tone}Soft`],
   }),
-  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  text: { flexGrow: 1, flexBasis: 140 * runtime.fontScale, paddingVertical: 12 },
-  action: { alignItems: "flex-end" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 12,
+    paddingVertical: 12,
+  },
+  text: { flexGrow: 1, flexBasis: 156 * runtime.fontScale },
+  action: { alignItems: "flex-end", marginVertical: -10, marginLeft: "auto" },
 }));

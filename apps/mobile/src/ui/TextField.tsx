@@ -87,6 +87,6 @@ const styles = StyleSheet.create((theme) => ({
     outlineWidth: 0,
     color: theme.colors.text,
   }),
-  multilineInput: { minHeight: 92, textAlignVertical: "top" },
+  multilineInput: { minHeight: 72, maxHeight: 220, textAlignVertical: "top" },
   error: { flexDirection: "row", gap: 6 },
 }));

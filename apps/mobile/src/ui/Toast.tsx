@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { toast, Toaster } from "sonner-native";
 
@@ -10,7 +11,9 @@ import { RADIUS, SCREEN_PADDING } from "./theme";
 import { Touchable } from "./Touchable";
 
 const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 8000;
+const LONG_DURATION_MS = 6000;
+/** Keeps toasts above the tab bar, a floating button and a footer's buttons. */
+const BOTTOM_CLEARANCE = 140;
 
 interface ToastOptions {
   isError?: boolean;
@@ -18,6 +21,8 @@ interface ToastOptions {
 }
 
 export function showToast(text: string, { isError = false, action }: ToastOptions = {}): void {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(text);
   const dismissingAction = action && {
     label: action.label,
@@ -31,9 +36,9 @@ export function showToast(text: string, { isError = false, action }: ToastOption
   });
 }
 
-/** Toasts appear at the top, where the keyboard cannot cover them. */
 export function ToastHost(): ReactElement {
-  return <Toaster position="top-center" visibleToasts={1} />;
+  const { bottom } = useSafeAreaInsets();
+  return <Toaster position="bottom-center" offset={bottom + BOTTOM_CLEARANCE} visibleToasts={1} />;
 }
 
 function Toast({ text, isError, action }: ToastOptions & { text: string }): ReactElement {

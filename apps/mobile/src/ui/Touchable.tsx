@@ -10,14 +10,11 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
 
 /** The base of every control: a role, the minimum touch size, and pressed and disabled states. */
 export function Touchable({ style, role = "button", ...props }: TouchableProps): ReactElement {
+  const isUnavailable = props.disabled === true && !props["aria-busy"];
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        (pressed || props.disabled === true) && styles.dimmed,
-      ]}
+      style={({ pressed }) => [styles.target, style, (pressed || isUnavailable) && styles.dimmed]}
       {...props}
     />
   );

@@ -8,7 +8,7 @@ const LIST_STYLE = { flex: 1 };
 export interface ListChrome {
   header?: ReactElement;
   /** Shown when the list has no items. */
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   estimatedItemHeight: number;
   /** Space for what overlaps the end of the list, such as a floating button. */
   bottomInset?: number;
@@ -32,6 +32,7 @@ export function VirtualList<Item extends { id: string }>({
 }: VirtualListProps<Item>): ReactElement {
   return (
     <LegendList
+      testID="virtual-list"
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
@@ -46,7 +47,8 @@ export function VirtualList<Item extends { id: string }>({
       style={LIST_STYLE}
       contentContainerStyle={{
         flexGrow: 1,
-        paddingHorizontal: SCREEN_PADDING,
+        paddingLeft: SCREEN_PADDING,
+        paddingRight: SCREEN_PADDING,
         paddingBottom: SCREEN_PADDING + bottomInset,
       }}
     />

@@ -35,7 +35,7 @@ export const settings = {
     privacy: "Privacy",
     onPhone: "Kept on your phone",
     onPhoneCaption:
-      "Contacts, call history, lists and the log stay here, and aren't backed up. There's no account and no tracking.",
+      "Contacts, call history, lists and the log stay here. There's no account and no tracking.",
     shared: "Shared with an assistant",
     sharedCaption:
       "An alert holds the caller's number and name, the time and the owner's name. It passes through our server and the notification services of Expo and Google or Apple.",

@@ -46,11 +46,13 @@ export function AlertsScreen(): ReactElement {
           </View>
         }
         emptyState={
-          <EmptyState
-            icon="notifications"
-            title={translate("assistant.empty")}
-            description={translate("assistant.emptyDescription")}
-          />
+          pairingCode === null ? null : (
+            <EmptyState
+              icon="notifications"
+              title={translate("assistant.empty")}
+              description={translate("assistant.emptyDescription")}
+            />
+          )
         }
       />
     </ScreenFrame>

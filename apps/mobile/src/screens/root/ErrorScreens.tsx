@@ -10,7 +10,7 @@ import type { LoadErrorReason } from "@/state/loadError";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { navigateBack } from "@/ui/Header";
-import { Screen } from "@/ui/Screen";
+import { Screen, ScreenFrame } from "@/ui/Screen";
 
 export function LoadErrorScreen({ reason }: { reason: LoadErrorReason | "failed" }): ReactElement {
   const [isBusy, runAction] = useBusyAction();
@@ -38,11 +38,11 @@ export function LoadErrorScreen({ reason }: { reason: LoadErrorReason | "failed"
   );
 }
 
-/** React has already logged the error that this screen replaces. */
+/** Replaces the root layout and its providers. React has already logged the error. */
 export function UnexpectedErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => hideSplashScreen(), []);
   return (
-    <Screen>
+    <ScreenFrame>
       <EmptyState
         icon="warning"
         title={translate("errors.unexpected.title")}
@@ -50,7 +50,7 @@ export function UnexpectedErrorScreen({ retry }: ErrorBoundaryProps): ReactEleme
       >
         <Button label={translate("common.retry")} onPress={() => void retry()} />
       </EmptyState>
-    </Screen>
+    </ScreenFrame>
   );
 }
 

@@ -8,11 +8,7 @@ import type { NotificationTarget } from "@/services/notifications";
 import { SHEET_ROUTE_OPTIONS } from "@/ui/Sheet";
 
 function openTarget(target: NotificationTarget): void {
-  if (target.kind === "home") {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate("/home");
-    return;
-  }
+  if (target.kind === "home") return router.dismissTo("/home");
   const pathname = target.kind === "alert" ? "/alert/[id]" : "/entry/[id]";
   router.navigate({ pathname, params: { id: target.id } });
 }
@@ -33,9 +29,10 @@ export function RootNavigator(): ReactElement {
         contentStyle: { backgroundColor: theme.colors.background },
       }}
     >
-      {/* A route that a guard removes gives way to the first route that remains. */}
+      {/* A route that a guard removes gives way to the first route, which redirects. */}
+      <Stack.Screen name="index" options={{ animation: "none" }} />
       <Stack.Protected guard={mode === null}>
-        <Stack.Screen name="index" options={{ animation: "fade" }} />
+        <Stack.Screen name="welcome" options={{ animation: "fade" }} />
       </Stack.Protected>
 
       <Stack.Protected guard={mode === "owner"}>

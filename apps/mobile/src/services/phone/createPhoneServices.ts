@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createRelayGateway } from "@/services/relay/relayGateway";
-import { RELAY_URL } from "@/services/relay/relayUrl";
+import { getRelayUrl } from "@/services/relay/relayUrl";
 
 import type { Services } from "../services";
 import { callEvents } from "./callEvents";
@@ -22,7 +22,7 @@ import { timePicker } from "./timePicker";
 export function createPhoneServices(): Services {
   const notifications = createNotifications();
   const pushGateway = createRelayGateway({
-    baseUrl: RELAY_URL,
+    baseUrl: getRelayUrl(),
     secretStorage,
     getPushToken: () => notifications.getPushToken(),
   });
