@@ -5,9 +5,8 @@ process.env.TZ = "America/New_York";
 
 const [nodeModulesPattern, ...otherPatterns] = preset.transformIgnorePatterns;
 
-module.exports = {
+const sharedConfig = {
   preset: "jest-expo/android",
-  testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@test/(.*)$": "<rootDir>/test/$1",
@@ -17,6 +16,23 @@ module.exports = {
   transformIgnorePatterns: [
     nodeModulesPattern.replace("(?!(", "(?!(sonner-native|"),
     ...otherPatterns,
+  ],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "unit",
+      testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
+      testPathIgnorePatterns: ["/node_modules/", "/test/acceptance/"],
+    },
+    {
+      ...sharedConfig,
+      displayName: "acceptance",
+      testMatch: ["<rootDir>/test/acceptance/*.test.tsx"],
+      setupFilesAfterEnv: ["<rootDir>/test/acceptance/setup.ts"],
+    },
   ],
   // With an empty cache, the first render of a file transforms the whole app.
   testTimeout: 120_000,
