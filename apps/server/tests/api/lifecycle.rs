@@ -8,10 +8,10 @@ use wiremock::Request;
 
 use crate::support::client::PUSH_TOKEN;
 use crate::support::gateway::{accept_messages, build_failure, build_success};
-use crate::support::{TestRelay, build_command, start_with_device};
+use crate::support::{TestRelay, WAIT_TIMEOUT, build_command, start_with_device};
 
 async fn read_startup_error(command: &mut Command) -> String {
-    let output = tokio::time::timeout(Duration::from_secs(30), command.output());
+    let output = tokio::time::timeout(WAIT_TIMEOUT, command.output());
     let output = output.await.expect("server did not exit").unwrap();
     assert!(!output.status.success());
     String::from_utf8(output.stderr).unwrap()

@@ -5,13 +5,7 @@ use wiremock::{Request, ResponseTemplate};
 
 use crate::support::client::{Device, OTHER_PUSH_TOKEN, PUSH_TOKEN};
 use crate::support::gateway::{accept_messages, build_failure, build_success, parse_messages};
-use crate::support::{TestRelay, start_with_device};
-
-/// Matches a push that waits for its first retry, but not a leased one.
-const SCHEDULED_RETRIES: &str =
-    "alerts WHERE push_attempt_count > 0 AND push_due_at <= now() + interval '5 seconds'";
-const MAKE_RETRIES_DUE: &str =
-    "UPDATE alerts SET push_due_at = now() WHERE push_due_at IS NOT NULL";
+use crate::support::{TestRelay, start_with_frozen_clock};
 
 /// Creates an alert whose first push attempt gets `response`, and returns its id.
 async fn attempt_push(relay: &TestRelay, device: &Device, response: ResponseTemplate) -> String {
@@ -24,14 +18,11 @@ async fn attempt_push(relay: &TestRelay, device: &Device, response: ResponseTemp
 }
 
 async fn assert_push_is_retried(response: ResponseTemplate) {
-    let (relay, device) = start_with_device().await;
+    let (relay, device) = start_with_frozen_clock().await;
     attempt_push(&relay, &device, response).await;
-    relay
-        .database
-        .wait_for_row_count(SCHEDULED_RETRIES, 1)
-        .await;
+    relay.database.wait_for_scheduled_retries(1).await;
 
-    relay.database.execute(MAKE_RETRIES_DUE).await;
+    relay.database.advance_clock("5 seconds").await;
 
     assert_final_message_count(&relay, 2).await;
 }
@@ -67,7 +58,7 @@ async fn push_is_retried_after_a_temporary_error_ticket() {
 
 #[tokio::test]
 async fn push_is_dropped_after_a_permanent_error_ticket() {
-    let (relay, device) = start_with_device().await;
+    let (relay, device) = start_with_frozen_clock().await;
 
     attempt_push(&relay, &device, build_error_ticket("MessageTooBig")).await;
 
@@ -76,7 +67,7 @@ async fn push_is_dropped_after_a_permanent_error_ticket() {
 
 #[tokio::test]
 async fn unregistered_ticket_clears_the_push_token() {
-    let (relay, device) = start_with_device().await;
+    let (relay, device) = start_with_frozen_clock().await;
 
     attempt_push(&relay, &device, build_error_ticket("DeviceNotRegistered")).await;
 
@@ -88,22 +79,18 @@ async fn unregistered_ticket_clears_the_push_token() {
 
 #[tokio::test]
 async fn push_is_dropped_after_24_hours() {
-    let (relay, device) = start_with_device().await;
+    let (relay, device) = start_with_frozen_clock().await;
     attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
-    relay
-        .database
-        .wait_for_row_count(SCHEDULED_RETRIES, 1)
-        .await;
+    relay.database.wait_for_scheduled_retries(1).await;
 
-    let sql = "UPDATE alerts SET created_at = now() - interval '24 hours', push_due_at = now()";
-    relay.database.execute(sql).await;
+    relay.database.advance_clock("24 hours").await;
 
     assert_final_message_count(&relay, 1).await;
 }
 
 #[tokio::test]
 async fn acknowledgement_during_a_failing_attempt_cancels_the_retry() {
-    let (mut relay, device) = start_with_device().await;
+    let (mut relay, device) = start_with_frozen_clock().await;
     let slow_failure = ResponseTemplate::new(500).set_delay(Duration::from_secs(1));
     let id = attempt_push(&relay, &device, slow_failure).await;
 
@@ -116,31 +103,27 @@ async fn acknowledgement_during_a_failing_attempt_cancels_the_retry() {
 
 #[tokio::test]
 async fn push_interrupted_by_a_crash_is_sent_when_its_lease_expires() {
-    let (mut relay, device) = start_with_device().await;
+    let (mut relay, device) = start_with_frozen_clock().await;
     let stalled_response = ResponseTemplate::new(200).set_delay(Duration::from_mins(1));
     attempt_push(&relay, &device, stalled_response).await;
 
     relay.restart().await;
-    let sql = "UPDATE alerts SET push_due_at = push_due_at - interval '30 seconds'";
-    relay.database.execute(sql).await;
+    relay.database.advance_clock("30 seconds").await;
 
     assert_final_message_count(&relay, 2).await;
 }
 
 #[tokio::test]
 async fn token_that_fails_a_whole_request_does_not_block_other_devices() {
-    let (relay, device) = start_with_device().await;
+    let (relay, device) = start_with_frozen_clock().await;
     let foreign_device = relay.api.register_device(Some(OTHER_PUSH_TOKEN)).await;
     // Failing both pushes once lets their retries share one batch.
     attempt_push(&relay, &foreign_device, ResponseTemplate::new(500)).await;
     attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
-    relay
-        .database
-        .wait_for_row_count(SCHEDULED_RETRIES, 2)
-        .await;
+    relay.database.wait_for_scheduled_retries(2).await;
     relay.gateway.set_send_responder(reject_foreign_token);
 
-    relay.database.execute(MAKE_RETRIES_DUE).await;
+    relay.database.advance_clock("5 seconds").await;
 
     relay.database.wait_for_empty_push_queue().await;
     let tickets = format!("push_tickets WHERE push_token = '{PUSH_TOKEN}'");

@@ -2,12 +2,12 @@ use serde_json::{Value, json};
 
 use crate::support::client::{Device, OTHER_PUSH_TOKEN};
 use crate::support::gateway::build_failure;
-use crate::support::{TestRelay, start_with_device};
+use crate::support::{TestRelay, start_with_frozen_clock};
 
 const DEVICES_WITH_PUSH_TOKEN: &str = "devices WHERE push_token IS NOT NULL";
 
 async fn start_with_ticket() -> (TestRelay, Device) {
-    let (relay, device) = start_with_device().await;
+    let (relay, device) = start_with_frozen_clock().await;
     relay.api.create_alert(&device).await;
     relay.database.wait_for_row_count("push_tickets", 1).await;
     (relay, device)
@@ -16,8 +16,9 @@ async fn start_with_ticket() -> (TestRelay, Device) {
 /// Runs one complete receipt check 15 minutes after the push, and leaves the server stopped.
 async fn check_receipt(relay: &mut TestRelay, receipt: Option<Value>) {
     relay.gateway.set_receipt(receipt).await;
-    let sql = "UPDATE push_tickets SET receipt_due_at = receipt_due_at - interval '15 minutes'";
-    relay.database.execute(sql).await;
+    // A running server could claim the ticket just before the restart kills it.
+    relay.server.terminate().await;
+    relay.database.advance_clock("15 minutes").await;
     relay.restart().await;
     let due_tickets = "push_tickets WHERE receipt_due_at <= now()";
     relay.database.wait_for_row_count(due_tickets, 0).await;

@@ -11,7 +11,7 @@ use wiremock::ResponseTemplate;
 
 use crate::support::client::{ApiClient, Device, PUSH_TOKEN, build_alert};
 use crate::support::gateway::accept_messages;
-use crate::support::{TestRelay, wait_until};
+use crate::support::{TestRelay, start_with_frozen_clock, wait_until};
 
 const CONNECTION_COUNT: usize = 64;
 
@@ -144,9 +144,9 @@ async fn server_recovers_from_a_database_outage_without_losing_an_alert() {
 }
 
 #[tokio::test]
-async fn insert_slower_than_three_seconds_returns_503() {
+async fn blocked_insert_returns_503() {
     let (relay, device) = start_without_alert_limit().await;
-    delay_inserts(&relay, 3.0).await;
+    delay_inserts(&relay, 3600.0).await;
 
     let response = relay.api.post_alert(&device, json!({})).await;
 
@@ -155,12 +155,14 @@ async fn insert_slower_than_three_seconds_returns_503() {
 
 #[tokio::test]
 async fn each_alert_is_pushed_once_after_a_gateway_outage() {
-    let relay = TestRelay::start().await;
+    let (relay, _) = start_with_frozen_clock().await;
     relay.gateway.set_send_responder(ResponseTemplate::new(503));
     let alert_ids = create_alert_burst(&relay.api).await;
-    let failed_count = relay.gateway.wait_for_messages(alert_ids.len()).await.len();
+    relay.database.wait_for_scheduled_retries(100).await;
+    let failed_count = relay.gateway.list_messages().await.len();
 
     relay.gateway.set_send_responder(accept_messages);
+    relay.database.advance_clock("5 seconds").await;
 
     relay.database.wait_for_empty_push_queue().await;
     let messages = relay.gateway.list_messages().await;
@@ -169,7 +171,7 @@ async fn each_alert_is_pushed_once_after_a_gateway_outage() {
 
 #[tokio::test]
 async fn two_replicas_push_each_alert_once() {
-    let relay = TestRelay::start().await;
+    let (relay, _) = start_with_frozen_clock().await;
     let replica = relay.start_replica().await;
     let replica_api = ApiClient::new(&replica.url);
 

@@ -1,7 +1,11 @@
+use std::time::Duration;
+
 use reqwest::header::HeaderMap;
 use reqwest::{Client, Method, RequestBuilder};
 use serde::Deserialize;
 use serde_json::{Value, json};
+
+use super::WAIT_TIMEOUT;
 
 pub const PUSH_TOKEN: &str = "ExponentPushToken[first]";
 pub const OTHER_PUSH_TOKEN: &str = "ExponentPushToken[second]";
@@ -65,8 +69,14 @@ impl ApiResponse {
 
 impl ApiClient {
     pub fn new(base_url: &str) -> Self {
-        // Plain HTTP needs no root certificates, and loading them is slow in a debug build.
-        let client = Client::builder().tls_certs_only([]).build().unwrap();
+        let client = Client::builder()
+            // Plain HTTP needs no root certificates, and loading them is slow in a debug build.
+            .tls_certs_only([])
+            // Below the server's keep-alive timeout, so that no request uses a closing connection.
+            .pool_idle_timeout(Duration::from_secs(1))
+            .timeout(WAIT_TIMEOUT)
+            .build()
+            .unwrap();
         Self {
             base_url: base_url.to_owned(),
             client,

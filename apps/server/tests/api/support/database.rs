@@ -27,6 +27,24 @@ impl TestDatabase {
         execute_sql(&self.url, sql).await;
     }
 
+    /// Shadows `now()` with a clock that only `advance_clock` changes, so that no retry or lease
+    /// becomes due by itself. Must precede the migrations, whose column defaults call `now()`.
+    pub async fn freeze_clock(&self) {
+        let sql = format!(
+            "CREATE TABLE test_clock AS SELECT now() AS frozen_at;
+            CREATE FUNCTION public.now() RETURNS timestamptz STABLE
+                RETURN (SELECT frozen_at FROM test_clock);
+            ALTER DATABASE {} SET search_path = public, pg_catalog",
+            self.name
+        );
+        self.execute(&sql).await;
+    }
+
+    pub async fn advance_clock(&self, interval: &str) {
+        let sql = format!("UPDATE test_clock SET frozen_at = frozen_at + interval '{interval}'");
+        self.execute(&sql).await;
+    }
+
     /// Counts the rows of `source`: a table name with an optional `WHERE` clause.
     pub async fn count_rows(&self, source: &str) -> i64 {
         let mut connection = PgConnection::connect(&self.url).await.unwrap();
@@ -47,6 +65,12 @@ impl TestDatabase {
     pub async fn wait_for_empty_push_queue(&self) {
         self.wait_for_row_count("alerts WHERE push_due_at IS NOT NULL", 0)
             .await;
+    }
+
+    /// Waits until `push_count` pushes have their first retry scheduled. Needs a frozen clock.
+    pub async fn wait_for_scheduled_retries(&self, push_count: i64) {
+        let retries = "alerts WHERE push_due_at = now() + interval '5 seconds'";
+        self.wait_for_row_count(retries, push_count).await;
     }
 
     /// Closes this database's connections and refuses new ones.
@@ -74,13 +98,12 @@ impl TestDatabase {
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
+        let sql = format!("DROP DATABASE {} WITH (FORCE)", self.name);
         // `drop` cannot await, and the test's thread already runs a runtime.
         std::thread::scope(|scope| {
             scope.spawn(|| {
                 let runtime = tokio::runtime::Runtime::new().unwrap();
-                runtime
-                    .block_on(Postgres::force_drop_database(&self.url))
-                    .unwrap();
+                runtime.block_on(execute_sql(&build_database_url("postgres"), &sql));
             });
         });
     }

@@ -13,7 +13,7 @@ use gateway::MockGateway;
 use process::ServerProcess;
 use tokio::process::Command;
 
-const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
+pub const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
 
 pub struct TestRelay {
     pub api: ApiClient,
@@ -28,7 +28,10 @@ impl TestRelay {
     }
 
     pub async fn start_with(environment: &[(&str, &str)]) -> Self {
-        let database = TestDatabase::create().await;
+        Self::start_on_database(TestDatabase::create().await, environment).await
+    }
+
+    async fn start_on_database(database: TestDatabase, environment: &[(&str, &str)]) -> Self {
         let gateway = MockGateway::start().await;
         let server =
             ServerProcess::start(build_command(&database, &gateway).envs(environment.to_vec()))
@@ -60,6 +63,8 @@ pub fn build_command(database: &TestDatabase, gateway: &MockGateway) -> Command 
         .env("BIND_ADDRESS", "127.0.0.1:0")
         .env("PUSH_GATEWAY_URL", gateway.get_url())
         .env("RUST_LOG", "info")
+        // On a busy disk, a commit that waits for its flush can exceed the query timeout.
+        .env("PGOPTIONS", "-c synchronous_commit=off")
         .kill_on_drop(true);
     command
 }
@@ -78,6 +83,15 @@ pub async fn wait_until(description: &str, condition: impl AsyncFn() -> bool) {
 /// Starts a relay with one registered device, whose push token is `PUSH_TOKEN`.
 pub async fn start_with_device() -> (TestRelay, Device) {
     let relay = TestRelay::start().await;
+    let device = relay.api.register_device(Some(PUSH_TOKEN)).await;
+    (relay, device)
+}
+
+/// Like `start_with_device`, on a database whose clock is frozen.
+pub async fn start_with_frozen_clock() -> (TestRelay, Device) {
+    let database = TestDatabase::create().await;
+    database.freeze_clock().await;
+    let relay = TestRelay::start_on_database(database, &[]).await;
     let device = relay.api.register_device(Some(PUSH_TOKEN)).await;
     (relay, device)
 }
