@@ -144,8 +144,12 @@ impl PushSender for ExpoPushSender {
         }
         match self.request_tickets(messages, deadline).await {
             Ok(tickets) => tickets,
-            // One token of another Expo project makes the gateway reject the whole request.
-            Err(GatewayError::Status(StatusCode::BAD_REQUEST)) => {
+            // One token of another Expo project makes the gateway reject the whole request, with
+            // PUSH_TOO_MANY_EXPERIENCE_IDS or UNAUTHORIZED. Their statuses are undocumented.
+            Err(GatewayError::Status(status))
+                if status.is_client_error() && status != StatusCode::TOO_MANY_REQUESTS =>
+            {
+                tracing::warn!(%status, "push gateway rejected a batch; resending per token");
                 self.send_per_token(messages, deadline).await
             }
             Err(error) => fail_messages(messages, error),

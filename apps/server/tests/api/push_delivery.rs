@@ -32,6 +32,30 @@ async fn assert_final_message_count(relay: &TestRelay, expected_count: usize) {
     assert_eq!(relay.gateway.list_messages().await.len(), expected_count);
 }
 
+/// Sends one batch to two devices, while the gateway rejects each request with `OTHER_PUSH_TOKEN`.
+async fn assert_rejected_token_is_isolated(status: u16, code: &str) {
+    let (relay, device) = start_with_frozen_clock().await;
+    let other_device = relay.api.register_device(Some(OTHER_PUSH_TOKEN)).await;
+    // Failing both pushes once puts their retries in one batch.
+    attempt_push(&relay, &other_device, ResponseTemplate::new(500)).await;
+    attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
+    relay.database.wait_for_scheduled_retries(2).await;
+    let rejection =
+        ResponseTemplate::new(status).set_body_json(json!({ "errors": [{ "code": code }] }));
+    relay.gateway.set_send_responder(move |request: &Request| {
+        let mut messages = parse_messages(request).into_iter();
+        if messages.any(|message| message["to"] == OTHER_PUSH_TOKEN) {
+            return rejection.clone();
+        }
+        accept_messages(request)
+    });
+
+    relay.database.advance_clock("5 seconds").await;
+
+    let tickets = format!("push_tickets WHERE push_token = '{PUSH_TOKEN}'");
+    relay.database.wait_for_row_count(&tickets, 1).await;
+}
+
 fn build_error_ticket(code: &str) -> ResponseTemplate {
     build_success(json!([build_failure(code)]))
 }
@@ -114,29 +138,11 @@ async fn push_interrupted_by_a_crash_is_sent_when_its_lease_expires() {
 }
 
 #[tokio::test]
-async fn token_that_fails_a_whole_request_does_not_block_other_devices() {
-    let (relay, device) = start_with_frozen_clock().await;
-    let foreign_device = relay.api.register_device(Some(OTHER_PUSH_TOKEN)).await;
-    // Failing both pushes once lets their retries share one batch.
-    attempt_push(&relay, &foreign_device, ResponseTemplate::new(500)).await;
-    attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
-    relay.database.wait_for_scheduled_retries(2).await;
-    relay.gateway.set_send_responder(reject_foreign_token);
-
-    relay.database.advance_clock("5 seconds").await;
-
-    relay.database.wait_for_empty_push_queue().await;
-    let tickets = format!("push_tickets WHERE push_token = '{PUSH_TOKEN}'");
-    assert_eq!(relay.database.count_rows(&tickets).await, 1);
+async fn token_of_another_project_does_not_block_other_devices() {
+    assert_rejected_token_is_isolated(400, "PUSH_TOO_MANY_EXPERIENCE_IDS").await;
 }
 
-fn reject_foreign_token(request: &Request) -> ResponseTemplate {
-    if parse_messages(request)
-        .iter()
-        .all(|message| message["to"] == PUSH_TOKEN)
-    {
-        return accept_messages(request);
-    }
-    ResponseTemplate::new(400)
-        .set_body_json(json!({ "errors": [{ "code": "PUSH_TOO_MANY_EXPERIENCE_IDS" }] }))
+#[tokio::test]
+async fn unauthorized_token_does_not_block_other_devices() {
+    assert_rejected_token_is_isolated(403, "UNAUTHORIZED").await;
 }
