@@ -2,6 +2,7 @@
 //! cross-origin requests from the browser preview.
 
 use std::collections::HashMap;
+use std::process::ExitCode;
 
 use actix_cors::Cors;
 use actix_web::http::Uri;
@@ -10,7 +11,7 @@ use anyhow::anyhow;
 use clap::{CommandFactory, FromArgMatches};
 use ringback_server::api::create_app;
 use ringback_server::config::Config;
-use ringback_server::logging::init_logging;
+use ringback_server::logging::{init_logging, report_exit};
 use ringback_server::push::{PushMessage, PushSender, Receipt, Ticket};
 use ringback_server::server::run_server;
 use secrecy::ExposeSecret;
@@ -21,7 +22,11 @@ use uuid::Uuid;
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/ringback_dev";
 
 #[actix_web::main]
-async fn main() -> anyhow::Result<()> {
+async fn main() -> ExitCode {
+    report_exit(run_relay().await)
+}
+
+async fn run_relay() -> anyhow::Result<()> {
     let command = Config::command().mut_arg("database_url", |argument| {
         argument.required(false).default_value(DEFAULT_DATABASE_URL)
     });

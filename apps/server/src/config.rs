@@ -1,11 +1,14 @@
 use std::net::SocketAddr;
 use std::num::NonZeroU32;
 
-use clap::Parser;
 use clap::builder::{NonEmptyStringValueParser, TypedValueParser};
+use clap::{Parser, value_parser};
 use ipnet::IpNet;
 use reqwest::Url;
 use secrecy::SecretString;
+
+/// Keeps the rate limiter's nanosecond arithmetic within 64 bits.
+const MAX_ALERT_BURST_LIMIT: i64 = 1_000_000_000;
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -29,6 +32,7 @@ pub struct Config {
 
     /// Alerts that one pairing code may send before it is limited to 6 a minute
     #[arg(long, env, default_value = "100")]
+    #[arg(value_parser = value_parser!(u32).range(1..=MAX_ALERT_BURST_LIMIT).try_map(NonZeroU32::try_from))]
     pub alert_burst_limit: NonZeroU32,
 
     /// Device registrations per hour from one client address
@@ -42,7 +46,12 @@ pub struct Config {
 
 fn parse_origin(value: &str) -> Result<Url, &'static str> {
     match Url::parse(value) {
-        Ok(url) if matches!(url.scheme(), "http" | "https") && url.path() == "/" => Ok(url),
+        Ok(url) if is_http_origin(&url) => Ok(url),
         _ => Err("expected an HTTP or HTTPS origin without a path, such as https://exp.host"),
     }
+}
+
+fn is_http_origin(url: &Url) -> bool {
+    matches!(url.scheme(), "http" | "https")
+        && url.as_str() == format!("{}/", url.origin().ascii_serialization())
 }

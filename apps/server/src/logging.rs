@@ -1,3 +1,5 @@
+use std::process::ExitCode;
+
 use anyhow::anyhow;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
@@ -16,4 +18,15 @@ pub fn init_logging() -> anyhow::Result<()> {
         .with_span_list(false)
         .init();
     Ok(())
+}
+
+/// Prints the error in `result`, without the backtrace that returning it from `main` can add.
+pub fn report_exit(result: anyhow::Result<()>) -> ExitCode {
+    match result {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
 }

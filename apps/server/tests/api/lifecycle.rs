@@ -32,6 +32,7 @@ async fn invalid_setting_is_named() {
     let relay = TestRelay::start().await;
     let missing_database_url = relay.database.url.replace("ringback_test", "missing");
     let gateway_url_with_path = format!("{}/push", relay.gateway.get_url());
+    let gateway_url_with_query = format!("{}/?key", relay.gateway.get_url());
     let settings = [
         ("DATABASE_URL", "invalid"),
         ("DATABASE_URL", &missing_database_url),
@@ -41,9 +42,11 @@ async fn invalid_setting_is_named() {
             relay.server.url.trim_start_matches("http://"),
         ),
         ("PUSH_GATEWAY_URL", &gateway_url_with_path),
+        ("PUSH_GATEWAY_URL", &gateway_url_with_query),
         ("PUSH_ACCESS_TOKEN", "line\nbreak"),
         ("PUSH_ACCESS_TOKEN", ""),
         ("ALERT_BURST_LIMIT", "0"),
+        ("ALERT_BURST_LIMIT", "4294967295"),
         ("REGISTRATIONS_PER_HOUR", "many"),
         ("TRUSTED_PROXIES", "proxy"),
         ("RUST_LOG", "sqlx=invalid"),
@@ -55,6 +58,17 @@ async fn invalid_setting_is_named() {
 
         assert!(error.contains(variable), "{variable}: {error}");
     }
+}
+
+#[tokio::test]
+async fn startup_error_is_one_line() {
+    let relay = TestRelay::start().await;
+    let mut command = build_command(&relay.database, &relay.gateway);
+    command.envs([("DATABASE_URL", "invalid"), ("RUST_BACKTRACE", "1")]);
+
+    let error = read_startup_error(&mut command).await;
+
+    assert_eq!(error.lines().count(), 1, "{error}");
 }
 
 #[tokio::test]
