@@ -72,12 +72,20 @@ async fn new_pairing_code_reaches_the_same_device() {
 }
 
 #[tokio::test]
-async fn deletion_revokes_both_credentials() {
+async fn deletion_revokes_the_pairing_code() {
     let (relay, device) = start_with_device().await;
 
     relay.api.delete_device(&device).await;
 
     assert_eq!(relay.api.post_alert(&device, json!({})).await.status, 404);
+}
+
+#[tokio::test]
+async fn deletion_revokes_the_device_secret() {
+    let (relay, device) = start_with_device().await;
+
+    relay.api.delete_device(&device).await;
+
     assert_unauthorized(&relay, &device.device_secret).await;
 }
 

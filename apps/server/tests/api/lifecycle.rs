@@ -7,7 +7,7 @@ use tokio::process::Command;
 use wiremock::Request;
 
 use crate::support::client::PUSH_TOKEN;
-use crate::support::gateway::{accept_messages, build_failure, build_success};
+use crate::support::gateway::{accept_messages, build_error_ticket};
 use crate::support::{TestRelay, WAIT_TIMEOUT, build_command, start_with_device};
 
 async fn read_startup_error(command: &mut Command) -> String {
@@ -72,20 +72,25 @@ async fn startup_error_is_one_line() {
 }
 
 #[tokio::test]
-async fn health_follows_database_availability() {
+async fn health_returns_200_with_the_database() {
+    let relay = TestRelay::start().await;
+
+    assert_eq!(relay.api.get("/health").await.status, 200);
+}
+
+#[tokio::test]
+async fn health_returns_503_without_the_database() {
     let relay = TestRelay::start().await;
 
     relay.database.begin_outage().await;
-    assert_eq!(relay.api.get("/health").await.status, 503);
 
-    relay.database.end_outage().await;
-    assert_eq!(relay.api.get("/health").await.status, 200);
+    assert_eq!(relay.api.get("/health").await.status, 503);
 }
 
 #[tokio::test]
 async fn log_contains_no_personal_data_or_credentials() {
     let (mut relay, device) = start_with_device().await;
-    let error_ticket = build_success(json!([build_failure("DeviceNotRegistered")]));
+    let error_ticket = build_error_ticket("DeviceNotRegistered");
     relay.gateway.set_send_responder(error_ticket);
     relay.api.create_alert(&device).await;
     relay

@@ -4,7 +4,8 @@ use serde_json::json;
 use wiremock::{Request, ResponseTemplate};
 
 use crate::support::client::{Device, OTHER_PUSH_TOKEN, PUSH_TOKEN};
-use crate::support::gateway::{accept_messages, build_failure, build_success, parse_messages};
+use crate::support::database::QUEUED_PUSHES;
+use crate::support::gateway::{accept_messages, build_error_ticket, build_success, parse_messages};
 use crate::support::{TestRelay, start_with_frozen_clock};
 
 /// Creates an alert whose first push attempt gets `response`, and returns its id.
@@ -54,10 +55,6 @@ async fn assert_rejected_token_is_isolated(status: u16, code: &str) {
 
     let tickets = format!("push_tickets WHERE push_token = '{PUSH_TOKEN}'");
     relay.database.wait_for_row_count(&tickets, 1).await;
-}
-
-fn build_error_ticket(code: &str) -> ResponseTemplate {
-    build_success(json!([build_failure(code)]))
 }
 
 #[tokio::test]
@@ -113,6 +110,29 @@ async fn push_is_dropped_after_24_hours() {
 }
 
 #[tokio::test]
+async fn repeated_alert_is_pushed_once() {
+    let (relay, device) = start_with_frozen_clock().await;
+    let id = relay.api.create_alert(&device).await;
+    relay.database.wait_for_empty_push_queue().await;
+
+    let response = relay.api.post_alert(&device, json!({ "id": id })).await;
+
+    assert_eq!(response.status, 202);
+    assert_final_message_count(&relay, 1).await;
+}
+
+#[tokio::test]
+async fn acknowledgement_cancels_a_scheduled_retry() {
+    let (relay, device) = start_with_frozen_clock().await;
+    let id = attempt_push(&relay, &device, ResponseTemplate::new(500)).await;
+    relay.database.wait_for_scheduled_retries(1).await;
+
+    relay.api.acknowledge_alerts(&device, &[&id]).await;
+
+    assert_eq!(relay.database.count_rows(QUEUED_PUSHES).await, 0);
+}
+
+#[tokio::test]
 async fn acknowledgement_during_a_failing_attempt_cancels_the_retry() {
     let (mut relay, device) = start_with_frozen_clock().await;
     let slow_failure = ResponseTemplate::new(500).set_delay(Duration::from_secs(1));
@@ -122,7 +142,7 @@ async fn acknowledgement_during_a_failing_attempt_cancels_the_retry() {
     // Shutdown waits until the attempt is recorded.
     relay.server.terminate().await;
 
-    assert_final_message_count(&relay, 1).await;
+    assert_eq!(relay.database.count_rows(QUEUED_PUSHES).await, 0);
 }
 
 #[tokio::test]

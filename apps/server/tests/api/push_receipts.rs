@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 
 use crate::support::client::{Device, OTHER_PUSH_TOKEN};
+use crate::support::database::QUEUED_PUSHES;
 use crate::support::gateway::build_failure;
 use crate::support::{TestRelay, start_with_frozen_clock};
 
@@ -71,6 +72,16 @@ async fn temporary_error_receipt_queues_the_push_again() {
 
     check_receipt(&mut relay, Some(build_failure("MessageRateExceeded"))).await;
 
-    let queued_pushes = "alerts WHERE push_due_at IS NOT NULL";
-    assert_eq!(relay.database.count_rows(queued_pushes).await, 1);
+    assert_eq!(relay.database.count_rows(QUEUED_PUSHES).await, 1);
+}
+
+#[tokio::test]
+async fn temporary_error_receipt_does_not_queue_an_acknowledged_alert() {
+    let (mut relay, device) = start_with_ticket().await;
+    let ids = relay.api.list_alert_ids(&device).await;
+    relay.api.acknowledge_alerts(&device, &[&ids[0]]).await;
+
+    check_receipt(&mut relay, Some(build_failure("MessageRateExceeded"))).await;
+
+    assert_eq!(relay.database.count_rows(QUEUED_PUSHES).await, 0);
 }

@@ -1,7 +1,7 @@
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::start_with_device;
+use crate::support::{start_with_device, start_with_frozen_clock};
 
 #[tokio::test]
 async fn status_of_a_new_alert_has_only_its_id_and_null_times() {
@@ -40,18 +40,28 @@ async fn acknowledged_alert_can_be_marked_as_handled() {
 }
 
 #[tokio::test]
-async fn repeated_requests_keep_the_first_times() {
-    let (relay, device) = start_with_device().await;
+async fn repeated_acknowledgement_keeps_received_at() {
+    let (relay, device) = start_with_frozen_clock().await;
     let id = relay.api.create_alert(&device).await;
-    let first_time = "2026-03-02T10:00:00.000Z";
-    let sql =
-        format!("UPDATE alerts SET acknowledged_at = '{first_time}', handled_at = '{first_time}'");
-    relay.database.execute(&sql).await;
+    relay.api.acknowledge_alerts(&device, &[&id]).await;
+    let expected = relay.api.get_status(&device, &id).await;
+    relay.database.advance_clock("1 second").await;
 
     relay.api.acknowledge_alerts(&device, &[&id]).await;
+
+    assert_eq!(relay.api.get_status(&device, &id).await, expected);
+}
+
+#[tokio::test]
+async fn repeated_marking_keeps_handled_at() {
+    let (relay, device) = start_with_frozen_clock().await;
+    let id = relay.api.create_alert(&device).await;
+    relay.api.mark_alerts_handled(&device, &[&id]).await;
+    let expected = relay.api.get_status(&device, &id).await;
+    relay.database.advance_clock("1 second").await;
+
     relay.api.mark_alerts_handled(&device, &[&id]).await;
 
-    let expected = json!({ "id": id, "receivedAt": first_time, "handledAt": first_time });
     assert_eq!(relay.api.get_status(&device, &id).await, expected);
 }
 
@@ -84,16 +94,22 @@ async fn device_cannot_mark_an_alert_of_another_device() {
 }
 
 #[tokio::test]
-async fn statuses_omit_unknown_ids_and_alerts_of_other_devices() {
+async fn statuses_omit_unknown_ids() {
+    let (relay, device) = start_with_device().await;
+    let unknown_id = Uuid::new_v4().to_string();
+
+    let response = relay.api.request_statuses(&device, &[&unknown_id]).await;
+
+    assert_eq!(response.expect_status(200), json!({ "statuses": [] }));
+}
+
+#[tokio::test]
+async fn statuses_omit_alerts_of_other_devices() {
     let (relay, device) = start_with_device().await;
     let other_device = relay.api.register_device(None).await;
     let other_id = relay.api.create_alert(&other_device).await;
-    let unknown_id = Uuid::new_v4().to_string();
 
-    let response = relay
-        .api
-        .request_statuses(&device, &[&other_id, &unknown_id])
-        .await;
+    let response = relay.api.request_statuses(&device, &[&other_id]).await;
 
     assert_eq!(response.expect_status(200), json!({ "statuses": [] }));
 }

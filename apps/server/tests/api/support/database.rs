@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::wait_until;
 
+pub const QUEUED_PUSHES: &str = "alerts WHERE push_due_at IS NOT NULL";
 const DEFAULT_SERVER_URL: &str = "postgres://localhost?sslmode=disable";
 
 /// A temporary database on the PostgreSQL server in `DATABASE_URL`.
@@ -63,8 +64,7 @@ impl TestDatabase {
     }
 
     pub async fn wait_for_empty_push_queue(&self) {
-        self.wait_for_row_count("alerts WHERE push_due_at IS NOT NULL", 0)
-            .await;
+        self.wait_for_row_count(QUEUED_PUSHES, 0).await;
     }
 
     /// Waits until `push_count` pushes have their first retry scheduled. Needs a frozen clock.

@@ -72,10 +72,10 @@ impl MockGateway {
             .collect()
     }
 
-    pub async fn wait_for_messages(&self, count: usize) -> Vec<Value> {
-        let description = format!("the gateway has {count} messages");
+    pub async fn wait_for_messages(&self, min_count: usize) -> Vec<Value> {
+        let description = format!("the gateway has {min_count} messages");
         wait_until(&description, async || {
-            self.list_messages().await.len() >= count
+            self.list_messages().await.len() >= min_count
         })
         .await;
         self.list_messages().await
@@ -103,6 +103,10 @@ pub fn build_success(data: Value) -> ResponseTemplate {
 /// Returns an error ticket or receipt.
 pub fn build_failure(code: &str) -> Value {
     json!({ "status": "error", "message": format!("{PUSH_TOKEN} failed"), "details": { "error": code } })
+}
+
+pub fn build_error_ticket(code: &str) -> ResponseTemplate {
+    build_success(json!([build_failure(code)]))
 }
 
 fn match_post(endpoint: &str) -> MockBuilder {
