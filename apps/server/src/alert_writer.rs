@@ -52,14 +52,14 @@ impl AlertWriter {
         let mut batch = Vec::new();
         while self.receiver.recv_many(&mut batch, MAX_BATCH_SIZE).await > 0 {
             let (alerts, outcome_senders): (Vec<_>, Vec<_>) = batch.drain(..).unzip();
-            let known_codes = insert_alerts(&self.pool, &alerts).await;
-            match &known_codes {
+            let insert_result = insert_alerts(&self.pool, &alerts).await;
+            match &insert_result {
                 Ok(_) => on_commit(),
                 Err(error) => tracing::error!(%error, "cannot insert alerts"),
             }
             for (alert, outcome_sender) in alerts.iter().zip(outcome_senders) {
-                let outcome = match &known_codes {
-                    Ok(codes) if codes.contains(&alert.pairing_code_hash) => {
+                let outcome = match &insert_result {
+                    Ok(known_hashes) if known_hashes.contains(&alert.pairing_code_hash) => {
                         WriteOutcome::Committed
                     }
                     Ok(_) => WriteOutcome::UnknownPairingCode,

@@ -35,7 +35,7 @@ where
     let connect_options = connection::parse_database_url(&config.database_url)?;
     connection::run_migrations(&connect_options).await?;
 
-    // A connection dies with the runtime that opened it. The workers outlive Actix's runtimes
+    // A connection needs the runtime that opened it. The workers outlive Actix's runtimes
     // during shutdown, so they have their own pool.
     let worker_pool = connection::create_pool(&connect_options);
     let (alert_queue, alert_writer) = create_alert_writer(worker_pool.clone());

@@ -35,7 +35,9 @@ impl Worker {
         while !self.shutdown.is_cancelled() {
             match process_batch().await {
                 Ok(0) => self.wait_for_work(self.poll_interval).await,
-                Ok(item_count) => tracing::debug!(worker = self.name, item_count, "batch done"),
+                Ok(item_count) => {
+                    tracing::debug!(worker = self.name, item_count, "batch completed")
+                }
                 Err(error) => {
                     tracing::error!(worker = self.name, "batch failed: {error:#}");
                     self.wait_for_work(self.poll_interval.min(MAX_RETRY_DELAY))

@@ -42,7 +42,7 @@ impl RateLimits {
         check_limit(&self.registrations, &network)
     }
 
-    /// Removes the keys whose budget is full again, so that unknown codes do not accumulate.
+    /// Removes the keys whose quota is replenished, so that unknown codes do not accumulate.
     pub async fn prune_periodically(&self) {
         loop {
             tokio::time::sleep(PRUNE_INTERVAL).await;

@@ -12,13 +12,13 @@ use crate::store::pushes::{PushAttempt, claim_due_pushes, record_push_attempts, 
 use crate::store::tickets::{claim_due_tickets, delete_tickets};
 
 /// Longer than the gateway timeout plus the query timeouts, so a live worker never loses its lease.
-const LEASE: Duration = Duration::from_secs(30);
+const LEASE_DURATION: Duration = Duration::from_secs(30);
 const FIRST_RETRY_DELAY: Duration = Duration::from_secs(5);
 const MAX_RETRY_DELAY: Duration = Duration::from_mins(15);
 
 /// Attempts one batch of due pushes, and returns its size.
 pub async fn send_due_pushes(pool: &PgPool, sender: &impl PushSender) -> sqlx::Result<usize> {
-    let mut pushes = claim_due_pushes(pool, MAX_MESSAGES_PER_REQUEST, LEASE).await?;
+    let mut pushes = claim_due_pushes(pool, MAX_MESSAGES_PER_REQUEST, LEASE_DURATION).await?;
     if pushes.is_empty() {
         return Ok(0);
     }

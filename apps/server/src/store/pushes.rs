@@ -28,11 +28,12 @@ pub struct PushAttempt<'a> {
     pub retry_delay: Option<Duration>,
 }
 
-/// Leases up to `limit` due pushes. A push whose attempt is never recorded is due again after `lease`.
+/// Leases up to `limit` due pushes. A push whose attempt is never recorded is due again after
+/// `lease_duration`.
 pub async fn claim_due_pushes(
     pool: &PgPool,
     limit: i64,
-    lease: Duration,
+    lease_duration: Duration,
 ) -> sqlx::Result<Vec<ClaimedPush>> {
     let query = sqlx::query_as!(
         ClaimedPush,
@@ -51,7 +52,7 @@ pub async fn claim_due_pushes(
             CASE WHEN created_at > now() - interval '24 hours' THEN push_token END AS push_token,
             owner_label AS "owner_label!", number, name, is_test, push_attempt_count AS attempt_count"#,
         limit,
-        lease.as_secs_f64(),
+        lease_duration.as_secs_f64(),
     );
     run_with_timeout(query.fetch_all(pool)).await
 }

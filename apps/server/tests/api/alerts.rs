@@ -103,7 +103,7 @@ async fn two_devices_can_use_the_same_alert_id() {
 
 #[tokio::test]
 async fn list_returns_the_oldest_100_alerts_in_order() {
-    let relay = TestRelay::start_with(&[("ALERT_BURST_LIMIT", "101")]).await;
+    let relay = TestRelay::start_with_environment(&[("ALERT_BURST_LIMIT", "101")]).await;
     let device = relay.api.register_device(None).await;
     let mut ids = Vec::new();
     for _ in 0..101 {

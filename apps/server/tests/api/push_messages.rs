@@ -78,7 +78,7 @@ async fn cleared_push_token_gets_no_message() {
 
 #[tokio::test]
 async fn access_token_is_sent_as_a_bearer_token() {
-    let relay = TestRelay::start_with(&[("PUSH_ACCESS_TOKEN", "example")]).await;
+    let relay = TestRelay::start_with_environment(&[("PUSH_ACCESS_TOKEN", "example")]).await;
     let device = relay.api.register_device(Some(PUSH_TOKEN)).await;
 
     relay.api.create_alert(&device).await;

@@ -5,8 +5,8 @@ use serde_json::json;
 use crate::support::TestRelay;
 use crate::support::client::{Device, send_request};
 
-async fn start_with_alert_budget_of_one() -> (TestRelay, Device) {
-    let relay = TestRelay::start_with(&[("ALERT_BURST_LIMIT", "1")]).await;
+async fn start_with_alert_quota_of_one() -> (TestRelay, Device) {
+    let relay = TestRelay::start_with_environment(&[("ALERT_BURST_LIMIT", "1")]).await;
     let device = relay.api.register_device(None).await;
     (relay, device)
 }
@@ -18,7 +18,7 @@ async fn register_via_proxy(trusted_proxies: &str, header_values: &[&str]) -> Ve
         ("REGISTRATIONS_PER_HOUR", "1"),
         ("TRUSTED_PROXIES", trusted_proxies),
     ];
-    let relay = TestRelay::start_with(&environment).await;
+    let relay = TestRelay::start_with_environment(&environment).await;
     let body = json!({ "pushToken": null });
     let mut statuses = Vec::new();
     for &value in header_values {
@@ -31,7 +31,7 @@ async fn register_via_proxy(trusted_proxies: &str, header_values: &[&str]) -> Ve
 
 #[tokio::test]
 async fn alert_above_the_burst_limit_returns_429_with_retry_after() {
-    let (relay, device) = start_with_alert_budget_of_one().await;
+    let (relay, device) = start_with_alert_quota_of_one().await;
 
     let responses = join_all((0..10).map(|_| relay.api.post_alert(&device, json!({})))).await;
 
@@ -41,8 +41,8 @@ async fn alert_above_the_burst_limit_returns_429_with_retry_after() {
 }
 
 #[tokio::test]
-async fn each_pairing_code_has_its_own_alert_budget() {
-    let (relay, device) = start_with_alert_budget_of_one().await;
+async fn each_pairing_code_has_its_own_alert_quota() {
+    let (relay, device) = start_with_alert_quota_of_one().await;
     let other_device = relay.api.register_device(None).await;
 
     relay.api.create_alert(&other_device).await;
@@ -51,8 +51,8 @@ async fn each_pairing_code_has_its_own_alert_budget() {
 }
 
 #[tokio::test]
-async fn status_request_does_not_spend_the_alert_budget() {
-    let (relay, device) = start_with_alert_budget_of_one().await;
+async fn status_request_does_not_consume_the_alert_quota() {
+    let (relay, device) = start_with_alert_quota_of_one().await;
 
     relay.api.request_statuses(&device, &[]).await;
 
@@ -67,7 +67,7 @@ async fn forwarded_address_from_an_untrusted_peer_is_ignored() {
 }
 
 #[tokio::test]
-async fn each_client_of_a_trusted_proxy_has_its_own_registration_budget() {
+async fn each_client_of_a_trusted_proxy_has_its_own_registration_quota() {
     let statuses =
         register_via_proxy("127.0.0.1/32", &["192.0.2.1", "192.0.2.2", "192.0.2.1"]).await;
 

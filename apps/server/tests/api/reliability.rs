@@ -69,7 +69,7 @@ impl LoadGenerator {
 }
 
 async fn start_without_alert_limit() -> (TestRelay, Device) {
-    let relay = TestRelay::start_with(&[("ALERT_BURST_LIMIT", "1000000")]).await;
+    let relay = TestRelay::start_with_environment(&[("ALERT_BURST_LIMIT", "1000000")]).await;
     let device = relay.api.register_device(Some(PUSH_TOKEN)).await;
     (relay, device)
 }

@@ -24,10 +24,10 @@ pub struct TestRelay {
 
 impl TestRelay {
     pub async fn start() -> Self {
-        Self::start_with(&[]).await
+        Self::start_with_environment(&[]).await
     }
 
-    pub async fn start_with(environment: &[(&str, &str)]) -> Self {
+    pub async fn start_with_environment(environment: &[(&str, &str)]) -> Self {
         Self::start_on_database(TestDatabase::create().await, environment).await
     }
 
