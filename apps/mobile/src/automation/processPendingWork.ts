@@ -59,15 +59,14 @@ function reportRunFailure(app: App): Promise<void> {
 /** Returns the stages of a run, in order. The steps of one stage run concurrently. */
 function getStages(mode: Mode | null, trigger: RunTrigger): Step[][] {
   if (mode !== "owner") return [[syncNativeState, syncAssistantDevice]];
-  const callStages = [
-    [processMissedCalls],
+  const isForeground = trigger === "foreground";
+  return [
+    [syncNativeState, processMissedCalls],
     [closeReturnedCalls],
-    [sendReplies, deliverAlerts],
+    [sendReplies, deliverAlerts, isForeground ? refreshDiagnostics : recordBackgroundRun],
     [reportPause, removeExpiredRecords, syncAssistantDevice],
+    isForeground ? [syncAlertReceipts] : [],
   ];
-  return trigger === "background"
-    ? [...callStages, [syncNativeState, recordBackgroundRun]]
-    : [[syncNativeState, refreshDiagnostics], ...callStages, [syncAlertReceipts]];
 }
 
 /** Returns whether `step` succeeded. */

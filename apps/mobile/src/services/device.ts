@@ -1,4 +1,5 @@
 import type { PowerStatus } from "@/domain/health";
+import type { Appearance } from "@/domain/settings";
 import type { SimCard } from "@/domain/simCard";
 
 /** Only `appInfo` exists on iOS. */
@@ -17,6 +18,8 @@ export interface Device {
   /** Returns the locale's upper-case ISO 3166-1 alpha-2 code. */
   getLocaleRegion(): string | null;
   uses24HourClock(): boolean;
+  /** Applies `appearance` to the system's controls inside the app, such as its pickers. */
+  setAppearance(appearance: Appearance): void;
   /** Returns the active SIMs, or none without the `phoneState` permission. Android only. */
   getSimCards(): Promise<SimCard[]>;
   /** Android only. */

@@ -16,7 +16,7 @@ export function Badge({ label, icon, tone }: BadgeProps): ReactElement {
   return (
     <View style={styles.badge(tone)}>
       <Icon name={icon} color={tone} size={13} />
-      <Text variant="label" color={tone} numberOfLines={1}>
+      <Text variant="label" color={tone} numberOfLines={2}>
         {label}
       </Text>
     </View>

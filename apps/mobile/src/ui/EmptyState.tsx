@@ -34,7 +34,7 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   return (
     <View style={[styles.state, styles.loading]}>
       <Spinner />
-      <Text variant="note" color="muted" aria-live="polite" isCentered>
+      <Text variant="note" color="muted" accessibilityLiveRegion="polite" isCentered>
         {label}
       </Text>
     </View>

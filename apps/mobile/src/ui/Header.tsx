@@ -7,7 +7,6 @@ import { translate } from "@/i18n";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
-import { LIMITED_FONT_SCALE } from "./theme";
 
 /** A screen that a link opened has no history, so it returns to the start screen. */
 export function navigateBack(): void {
@@ -42,12 +41,7 @@ export function BackHeader({
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-back" label={translate("common.back")} onPress={onBack} />
-      <Text
-        variant="heading"
-        role="heading"
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text variant="heading" role="heading" style={styles.title}>
         {title}
       </Text>
       {children}

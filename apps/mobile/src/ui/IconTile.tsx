@@ -6,6 +6,9 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { RADIUS, type Tone } from "./theme";
 
+/** With larger text, tiles are hidden so that the text gets their width. */
+const MAX_FONT_SCALE = 1.5;
+
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
@@ -46,8 +49,9 @@ export function Avatar({ name, icon = "person-outline" }: AvatarProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   tile: (tone: Tone, borderRadius: number) => ({
+    display: runtime.fontScale > MAX_FONT_SCALE ? "none" : "flex",
     width: 40,
     height: 40,
     alignItems: "center",

@@ -20,7 +20,7 @@ export function Notice({ text, icon, tone = "warning", action }: NoticeProps): R
     <View style={styles.notice(tone)}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <Text variant="note" color={tone} aria-live="polite" style={styles.text}>
+        <Text variant="note" color={tone} accessibilityLiveRegion="polite" style={styles.text}>
           {text}
         </Text>
         {action !== undefined && (

@@ -58,6 +58,7 @@ export function Section({ title, action, footnote, children }: SectionProps): Re
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     gap: 8,

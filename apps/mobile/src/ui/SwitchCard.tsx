@@ -43,7 +43,7 @@ export function SwitchCard({ label, isOn, onChange, status }: SwitchCardProps): 
       <Text
         variant={fix === undefined ? "display" : "heading"}
         color={fix === undefined ? textColor : "warning"}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
       >
         {title}
       </Text>

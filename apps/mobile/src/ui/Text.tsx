@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { LIMITED_FONT_SCALE, TYPOGRAPHY, type ColorName } from "./theme";
 
-export type TextVariant = keyof typeof TYPOGRAPHY;
+const LARGE_FONT_SIZE = 20;
+
+type TextVariant = keyof typeof TYPOGRAPHY;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,7 +23,9 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "display" ? LIMITED_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={
+        TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? LIMITED_FONT_SCALE : undefined
+      }
       style={[styles.text(variant, color), isCentered && styles.centered, style]}
       {...props}
     />

@@ -55,7 +55,7 @@ export function TextField({
       {error !== null && (
         <View style={styles.error}>
           <Icon name="alert-circle" color="danger" size={18} />
-          <Text variant="captionBold" color="danger" role="alert" aria-live="polite">
+          <Text variant="captionBold" color="danger" role="alert" accessibilityLiveRegion="polite">
             {error}
           </Text>
         </View>

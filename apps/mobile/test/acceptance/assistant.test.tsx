@@ -25,6 +25,13 @@ it("lists the three alerts that arrived while the app was closed", async () => {
   expect(screen.getAllByText("For Dr. Alvarez · 9:00 AM")).toHaveLength(3);
 });
 
+it("opens the alert of the notification that launched the app", async () => {
+  phone.notifications.launchTarget = { kind: "alert", id: queueAlert().id };
+  await launchApp(phone);
+
+  expect(screen.getByText("Mark as handled")).toBeOnTheScreen();
+});
+
 it("says that it is offline instead of connected", async () => {
   phone.setAirplaneMode(true);
   await launchApp(phone);

@@ -55,6 +55,14 @@ describe("Home", () => {
     expect(screen.getByRole("switch", { name: "Automation" })).not.toBeChecked();
   });
 
+  it("opens from a problem's notification while another tab is shown", async () => {
+    const phone = await createOwnerPhone();
+    await launchApp(phone, "/log");
+    await simulateEvent(() => phone.notifications.taps.emit({ kind: "home" }));
+
+    expect(screen.getByText("Active")).toBeOnTheScreen();
+  });
+
   it("says that every caller is unknown without contacts access", async () => {
     const phone = await createOwnerPhone();
     phone.permissions.setGranted("contacts", false);

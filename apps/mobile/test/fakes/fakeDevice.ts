@@ -1,4 +1,5 @@
 import type { PowerStatus } from "@/domain/health";
+import type { Appearance } from "@/domain/settings";
 import type { SimCard } from "@/domain/simCard";
 import type { Device, SystemSettingsPage } from "@/services/device";
 
@@ -22,6 +23,7 @@ export class FakeDevice implements Device {
   supportsOwnerMode = true;
   localeRegion: string | null = "US";
   is24HourClock = false;
+  appearance: Appearance = "system";
   simCards: SimCard[] = [PERSONAL_SIM];
   powerStatus: PowerStatus = { batteryUse: "unrestricted", canHibernate: false };
   openedSettingsPages: SystemSettingsPage[] = [];
@@ -32,6 +34,10 @@ export class FakeDevice implements Device {
 
   uses24HourClock(): boolean {
     return this.is24HourClock;
+  }
+
+  setAppearance(appearance: Appearance): void {
+    this.appearance = appearance;
   }
 
   async getSimCards(): Promise<SimCard[]> {

@@ -11,7 +11,14 @@ export class FakeNotifications implements Notifications {
   readonly pushes = new Emitter();
   readonly taps = new Emitter<NotificationTarget>();
   readonly onPushReceived = this.pushes.addListener;
-  readonly onNotificationOpened = this.taps.addListener;
+  /** The tap that launches the app. */
+  launchTarget: NotificationTarget | null = null;
+
+  onNotificationOpened(listener: (target: NotificationTarget) => void): () => void {
+    if (this.launchTarget !== null) listener(this.launchTarget);
+    this.launchTarget = null;
+    return this.taps.addListener(listener);
+  }
 
   async showNotification(notification: LocalNotification): Promise<void> {
     this.shown.push(notification);

@@ -14,7 +14,7 @@ import { Button, ButtonRow } from "@/ui/Button";
 import { EmptyState, LoadingState } from "@/ui/EmptyState";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { LIMITED_FONT_SCALE, RADIUS, THEMES } from "@/ui/theme";
+import { RADIUS, THEMES } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 
 import { useShareCode } from "./useShareCode";
@@ -82,7 +82,7 @@ function PairingCode({ code }: { code: string }): ReactElement {
             backgroundColor={QR_COLORS.card}
           />
         </View>
-        <Text variant="codeLarge" maxFontSizeMultiplier={LIMITED_FONT_SCALE} selectable isCentered>
+        <Text variant="codeLarge" selectable isCentered>
           {formatPairingCode(code)}
         </Text>
         <ButtonRow>

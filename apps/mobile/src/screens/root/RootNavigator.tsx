@@ -1,25 +1,16 @@
-import { router, Stack } from "expo-router";
-import { useEffect, type ReactElement } from "react";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useUnistyles } from "react-native-unistyles";
 
 import { useApp, useAppValue } from "@/components/appContext";
-import type { NotificationTarget } from "@/services/notifications";
 import { SHEET_ROUTE_OPTIONS } from "@/ui/Sheet";
 
-function openTarget(target: NotificationTarget): void {
-  if (target.kind === "home") return router.dismissTo("/home");
-  const pathname = target.kind === "alert" ? "/alert/[id]" : "/entry/[id]";
-  router.navigate({ pathname, params: { id: target.id } });
-}
-
 export function RootNavigator(): ReactElement {
-  const { device, notifications } = useApp().services;
+  const { device } = useApp().services;
   const mode = useAppValue(({ stores }) => stores.settings.get().mode);
   const { theme } = useUnistyles();
   const prefersReducedMotion = useReducedMotion();
-
-  useEffect(() => notifications.onNotificationOpened(openTarget), [notifications]);
 
   return (
     <Stack

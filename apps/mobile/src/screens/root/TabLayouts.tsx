@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { translate } from "@/i18n";
 import { TabLayout, type TabDefinition } from "@/ui/TabLayout";
 
+import { useNotificationTaps } from "./useNotificationTaps";
+
 const SETTINGS_TAB = {
   label: translate("settings.title"),
   icon: "settings-outline",
@@ -32,9 +34,11 @@ const ASSISTANT_TABS: TabDefinition[] = [
 ];
 
 export function OwnerTabs(): ReactElement {
+  useNotificationTaps("/home");
   return <TabLayout tabs={OWNER_TABS} />;
 }
 
 export function AssistantTabs(): ReactElement {
+  useNotificationTaps("/alerts");
   return <TabLayout tabs={ASSISTANT_TABS} />;
 }

@@ -1,6 +1,6 @@
 import * as Linking from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 
 import { getTelephony } from "../../../modules/telephony";
 import type { Device, SystemSettingsPage } from "../device";
@@ -21,6 +21,8 @@ export const device: Device = {
   supportsOwnerMode: Platform.OS === "android",
   getLocaleRegion,
   uses24HourClock: () => getCalendars()[0].uses24hourClock === true,
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
   getSimCards: () => getTelephony().getSimCards(),
   getPowerStatus: () => getTelephony().getPowerStatus(),
   openSettings,
