@@ -170,6 +170,7 @@ dialog :is(form, label) {
     overflow: hidden;
     border-radius: 32px;
     transform: translateZ(0);
+    contain: paint;
   }
 
   #root {

@@ -53,7 +53,11 @@ export const ASSISTANT_STATES: ScreenState[] = [
     runSteps(registerAssistant, sendTestAlert, pressButton("Test alert")),
   ],
   ["assistant-actions", "Mark as handled", runSteps(loadAlerts, pressButton("Maya Okafor"))],
-  ["assistant-handled", "can see that", runSteps(loadAlerts, pressButton("Priya Raman"))],
+  [
+    "assistant-handled",
+    "will see this as handled",
+    runSteps(loadAlerts, pressButton("Priya Raman")),
+  ],
   [
     "assistant-code",
     "Your pairing code",

@@ -40,7 +40,7 @@ export const HOME_STATES: ScreenState[] = [
     "Contacts access is off",
     runSteps(startAutomation, revokePermission("Contacts")),
   ],
-  // The fake relay forgets its registrations on a reload.
+  // The fake relay loses its registrations on a reload.
   ["home-pairing-broken", "isn't getting alerts", runSteps(loadPairedSample, reloadPage)],
   [
     "home-dnd-on",

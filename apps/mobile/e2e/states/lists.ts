@@ -31,7 +31,11 @@ function pickContact(name: string): Step {
 
 export const LIST_STATES: ScreenState[] = [
   ["lists-whitelist-empty", "Nobody on your whitelist", openEmptyLists],
-  ["lists-private-empty", "No private numbers", runSteps(openEmptyLists, selectTab("Private"))],
+  [
+    "lists-private-empty",
+    "Nobody on your Private list",
+    runSteps(openEmptyLists, selectTab("Private")),
+  ],
   ["lists-blocked-empty", "No blocked numbers", runSteps(openEmptyLists, selectTab("Blocked"))],
   [
     "lists-whitelist-filled",

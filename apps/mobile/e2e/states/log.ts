@@ -102,7 +102,7 @@ export const LOG_STATES: ScreenState[] = [
     runSteps(
       openFailedEntry,
       changePhone(({ phone }) => {
-        phone.smsSender.resultGate = new Promise(() => undefined);
+        phone.smsSender.resultPromise = new Promise(() => undefined);
       }),
       pressButton("Resend"),
     ),

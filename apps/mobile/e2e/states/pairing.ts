@@ -40,6 +40,6 @@ export const PAIRING_STATES: ScreenState[] = [
     "Unpair from Front desk?",
     runSteps(startAsOwner, pairAssistant, pressButton("Unpair")),
   ],
-  // The fake relay forgets its registrations on a reload.
+  // The fake relay loses its registrations on a reload.
   ["pairing-broken", "isn't getting alerts", runSteps(startAsOwner, pairAssistant, reloadPage)],
 ];

@@ -1,4 +1,4 @@
-import { reviseQueuedWork, type OwnerRules } from "@/domain/queuedWork";
+import { findCancelledEntries, type OwnerRules } from "@/domain/queuedWork";
 import type { Write } from "@/state/database";
 
 import { getOwnerRules, type App } from "./app";
@@ -6,7 +6,7 @@ import { getOwnerRules, type App } from "./app";
 /** Returns the write that cancels the queued texts and alerts that `rules` do not allow. */
 export function prepareCancellations(app: App, rules: OwnerRules): Write {
   const { log } = app.stores;
-  return log.preparePut(reviseQueuedWork(log.getAll(), rules, app.services.clock.now()));
+  return log.preparePut(findCancelledEntries(log.getAll(), rules, app.services.clock.now()));
 }
 
 /** Checks the queued texts and alerts against the current rules. */

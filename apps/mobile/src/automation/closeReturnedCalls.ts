@@ -15,9 +15,11 @@ export async function closeReturnedCalls(app: App): Promise<void> {
   if (earliestEntry === undefined || !hasPermission(app, "callLog")) return;
 
   const rows = await app.services.callEvents.readCallLog(Date.parse(earliestEntry.callAt));
+  // A clock correction can leave rows in the future, which would close every new call.
+  const pastRows = rows.filter((row) => row.startedAt <= app.services.clock.now());
   const { homeRegion } = app.runtime.device.get();
   await app.stores.log.putRecords(() =>
-    findReturnedCalls(getUnreturnedEntries(app), rows, homeRegion).map((entry) => ({
+    findReturnedCalls(getUnreturnedEntries(app), pastRows, homeRegion).map((entry) => ({
       ...entry,
       followUp: "call",
     })),

@@ -10,7 +10,6 @@ import {
 import { HOUR_MS, MINUTE_MS } from "@/domain/time";
 import { RelayError } from "@/services/pushGateway";
 
-import { renewPairingCode } from "./actions/assistantActions";
 import { unpairAssistant } from "./actions/pairingActions";
 
 let owner: TestPhone;
@@ -97,6 +96,13 @@ describe("an alert that is queued offline", () => {
     expect(await assistant.fetchAlertedNumbers()).toEqual([]);
   });
 
+  it("waits while a required permission is missing", async () => {
+    owner.permissions.setGranted("sendSms", false);
+    await restoreNetwork();
+
+    expect(owner.getEntries()).toMatchObject([{ alertStatus: "pending" }]);
+  });
+
   it("never goes to a later assistant", async () => {
     owner.pushGateway.isOffline = false;
     const laterAssistant = await owner.pairNewAssistant();
@@ -106,10 +112,9 @@ describe("an alert that is queued offline", () => {
   });
 });
 
-describe("an alert for a revoked code", () => {
+describe("an alert that the relay refuses", () => {
   beforeEach(async () => {
-    await renewPairingCode(assistant.app);
-    await waitForRuns();
+    owner.pushGateway.isRefusing = true;
     await owner.missCall(CALLER);
   });
 

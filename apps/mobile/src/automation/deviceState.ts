@@ -4,7 +4,6 @@ import {
   type PermissionName,
 } from "@/domain/permissions";
 import { getHomeRegion } from "@/domain/simCard";
-import type { LocalNotification } from "@/services/notifications";
 
 import type { App } from "./app";
 
@@ -46,9 +45,6 @@ export function getMissingPermission({ runtime }: App): PermissionName | null {
   return findMissingAutomationPermission(runtime.device.get().grantedPermissions);
 }
 
-/** Shows `notification` if the user allows notifications. */
-export async function notifyUser(app: App, notification: LocalNotification): Promise<void> {
-  if (hasPermission(app, "notifications")) {
-    await app.services.notifications.showNotification(notification);
-  }
+export function isAutomationActive(app: App): boolean {
+  return app.stores.settings.get().automationOn && getMissingPermission(app) === null;
 }

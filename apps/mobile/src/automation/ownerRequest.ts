@@ -1,8 +1,7 @@
-import { translate } from "@/i18n";
 import { RelayError } from "@/services/pushGateway";
 
 import type { App } from "./app";
-import { notifyUser } from "./deviceState";
+import { notifyProblem } from "./problemNotifications";
 
 export type RelayOutcome = "accepted" | "unavailable" | "not_recognised";
 
@@ -25,13 +24,7 @@ async function setPairingBroken(app: App, token: string, isPairingBroken: boolea
     needsUpdate() ? [settings.prepareUpdate({ isPairingBroken })] : [],
   );
 
-  if (!settings.get().isPairingBroken) return;
-  await notifyUser(app, {
-    id: "pairingBroken",
-    title: translate("notifications.pairingBroken.title"),
-    body: translate("notifications.pairingBroken.body"),
-    target: { kind: "home" },
-  });
+  if (settings.get().isPairingBroken) await notifyProblem(app, "pairingBroken");
 }
 
 /**

@@ -18,7 +18,7 @@ beforeEach(async () => {
   phone = await createOwnerPhone();
 });
 
-describe("which calls are handled", () => {
+describe("call selection", () => {
   it("never texts a call that was missed while automation was off", async () => {
     await phone.changeSettings({ automationOn: false });
     await phone.missCall(CALLER);
@@ -72,22 +72,33 @@ describe("which calls are handled", () => {
     phone.clock.setTime(START_TIME + 365 * DAY_MS);
     await phone.openApp();
     phone.clock.setTime(START_TIME + 20 * MINUTE_MS);
-    await phone.openApp();
     await phone.missCall(OTHER_CALLER);
 
     expect(phone.getEntries().map((entry) => entry.number)).toEqual([CALLER, OTHER_CALLER]);
   });
 
-  it("handles a call on the next run when the contacts could not be read", async () => {
+  it("handles a call a minute later when the contacts could not be read", async () => {
     jest.spyOn(phone.contacts, "listContacts").mockRejectedValueOnce(new Error("Provider died"));
     await phone.missCall(CALLER);
-    await phone.scheduler.runTask();
+    await phone.advanceTime(MINUTE_MS);
 
     expect(phone.getTextedNumbers()).toEqual([CALLER]);
   });
+
+  it("still texts the caller when the contacts stay unreadable", async () => {
+    jest.spyOn(phone.contacts, "listContacts").mockRejectedValue(new Error("Provider died"));
+    await phone.missCall(CALLER);
+    await phone.advanceTime(2 * MINUTE_MS);
+
+    expect(phone.getTextedNumbers()).toEqual([CALLER]);
+  });
+
+  it("has periodic runs as a fallback for a lost trigger", () => {
+    expect(phone.scheduler.isPeriodicRunEnabled).toBe(true);
+  });
 });
 
-describe("who the caller is", () => {
+describe("caller identification", () => {
   it("treats a contact as unknown without the contacts permission", async () => {
     phone.contacts.savedContacts = [buildContact("Maya Okafor", CALLER)];
     phone.permissions.setGranted("contacts", false);
@@ -117,6 +128,13 @@ describe("who the caller is", () => {
     ]);
   });
 
+  it("abroad, texts the home reading of a contact's number", async () => {
+    phone.contacts.savedContacts = [buildContact("Maya Okafor", CALLER)];
+    await phone.endCall({ number: "202 555 0143", region: "IN" });
+
+    expect(phone.getTextedNumbers()).toEqual([CALLER]);
+  });
+
   it("abroad, blocks a caller whose number is listed in its home reading", async () => {
     await phone.addToList("blocked", CALLER);
     await phone.endCall({ number: "202 555 0143", region: "IN" });
@@ -143,6 +161,13 @@ describe("a revoked permission", () => {
     ]);
   });
 
+  it("has its notification dismissed when it is granted", async () => {
+    phone.permissions.setGranted("sendSms", true);
+    await phone.openApp();
+
+    expect(phone.notifications.shown).toEqual([]);
+  });
+
   it("resumes with the waiting call when it is granted within an hour", async () => {
     await phone.advanceTime(HOUR_MS);
     phone.permissions.setGranted("sendSms", true);
@@ -151,14 +176,17 @@ describe("a revoked permission", () => {
     expect(phone.getTextedNumbers()).toEqual([CALLER]);
   });
 
-  it("logs the waiting call as expired when it is granted later", async () => {
-    await phone.advanceTime(3 * DAY_MS);
-    await phone.scheduler.runTask();
-    phone.permissions.setGranted("sendSms", true);
-    await phone.openApp();
+  it.each([61, 3 * 24 * 60])(
+    "logs the waiting call as expired when it is granted after %i minutes",
+    async (minutes) => {
+      await phone.advanceTime(minutes * MINUTE_MS);
+      await phone.scheduler.runTask();
+      phone.permissions.setGranted("sendSms", true);
+      await phone.openApp();
 
-    expect(phone.getSmsStatuses()).toEqual(["skipped_expired"]);
-  });
+      expect(phone.getSmsStatuses()).toEqual(["skipped_expired"]);
+    },
+  );
 });
 
 describe("a full log", () => {

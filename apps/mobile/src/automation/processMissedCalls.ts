@@ -2,33 +2,54 @@ import uuid from "react-native-uuid";
 
 import { isMissedCall, type CallLogRow } from "@/domain/callLog";
 import type { Contact } from "@/domain/contact";
-import { handleMissedCall } from "@/domain/missedCall";
+import { createLogEntry } from "@/domain/missedCall";
 import { getRecentReplies } from "@/domain/replyHistory";
-import { DAY_MS, HOUR_MS } from "@/domain/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/domain/time";
 import type { Write } from "@/state/database";
 
 import { getOwnerRules, type App } from "./app";
-import { getMissingPermission, hasPermission } from "./deviceState";
+import { hasPermission, isAutomationActive } from "./deviceState";
 
 /** Android writes a row when its call ends, so a new row can start long before the last scan. */
 const SCAN_OVERLAP_MS = DAY_MS;
 /** `scanStart` advances in steps, so that most scans write nothing. */
 const SCAN_START_STEP_MS = HOUR_MS;
+const RECENT_CALL_AGE_MS = 2 * MINUTE_MS;
+
+function isRecentCall(call: CallLogRow, now: number): boolean {
+  return call.startedAt <= now && now - call.startedAt < RECENT_CALL_AGE_MS;
+}
+
+/** A failed read rejects while the calls are recent, so that it is retried. Then callers are unknown. */
+async function readContacts(app: App, calls: readonly CallLogRow[]): Promise<Contact[]> {
+  const { clock, contacts, logger } = app.services;
+  if (calls.length === 0 || !hasPermission(app, "contacts")) return [];
+  try {
+    return await contacts.listContacts();
+  } catch (error) {
+    if (calls.every((call) => isRecentCall(call, clock.now()))) throw error;
+    logger.logError("Reading the contacts failed", error);
+    return [];
+  }
+}
 
 async function readMissedCalls(app: App, since: number): Promise<CallLogRow[]> {
   const rows = await app.services.callEvents.readCallLog(since);
   return rows.filter(isMissedCall);
 }
 
-/** Returns the writes that mark every call now in the call log as handled. */
-export async function prepareScanBaseline(app: App): Promise<Write[]> {
-  const { handledCalls, progress } = app.stores;
+/** Returns the writes that mark the calls in the call log as handled, except the `isExempt` ones. */
+export async function prepareScanBaseline(
+  app: App,
+  isExempt?: (call: CallLogRow) => boolean,
+): Promise<Write[]> {
+  const { handledCalls, automationState } = app.stores;
   const now = app.services.clock.now();
   const scanStart = now - SCAN_OVERLAP_MS;
   const calls = await readMissedCalls(app, scanStart);
   return [
-    handledCalls.prepareMarkers(calls),
-    progress.prepareUpdate({ scanStart, automationEnabledAt: now }),
+    handledCalls.prepareMarkers(calls.filter((call) => !isExempt?.(call))),
+    automationState.prepareUpdate({ scanStart, automationEnabledAt: now }),
   ];
 }
 
@@ -40,7 +61,7 @@ function logMissedCall(app: App, call: CallLogRow, contacts: readonly Contact[])
     if (settings.get().mode !== "owner") return [];
     const now = app.services.clock.now();
     const { homeRegion, simCards } = app.runtime.device.get();
-    const entry = handleMissedCall(uuid.v4(), call, {
+    const entry = createLogEntry(uuid.v4(), call, {
       ...getOwnerRules(app),
       now,
       homeRegion,
@@ -54,25 +75,24 @@ function logMissedCall(app: App, call: CallLogRow, contacts: readonly Contact[])
 
 /** Logs every missed call that has not been handled, which queues its text and its alert. */
 export function processMissedCalls(app: App): Promise<void> {
-  const { database, handledCalls, progress, settings } = app.stores;
+  const { database, handledCalls, automationState } = app.stores;
   return app.queues.scan(async () => {
-    if (!settings.get().automationOn || getMissingPermission(app) !== null) return;
+    if (!isAutomationActive(app)) return;
     const now = app.services.clock.now();
-    const { scanStart } = progress.get();
-    if (scanStart === null || scanStart > now) {
-      // The clock went back beyond the markers, so handled calls cannot be told from new ones.
-      const baseline = await prepareScanBaseline(app);
-      return database.commitWrites(() => baseline);
+    if ((automationState.get().scanStart ?? Infinity) > now) {
+      // The clock went back beyond the markers, so only a call that has just ended counts as new.
+      const baseline = await prepareScanBaseline(app, (call) => isRecentCall(call, now));
+      await database.commitWrites(() => baseline);
     }
 
+    const scanStart = automationState.get().scanStart ?? now;
     const calls = handledCalls.filterUnhandledCalls(await readMissedCalls(app, scanStart));
-    const needsContacts = calls.length > 0 && hasPermission(app, "contacts");
-    const contacts = needsContacts ? await app.services.contacts.listContacts() : [];
+    const contacts = await readContacts(app, calls);
     for (const call of calls) await logMissedCall(app, call, contacts);
 
     const nextScanStart = now - SCAN_OVERLAP_MS;
     if (nextScanStart - scanStart >= SCAN_START_STEP_MS) {
-      await progress.update({ scanStart: nextScanStart });
+      await automationState.update({ scanStart: nextScanStart });
     }
   });
 }

@@ -1,59 +1,41 @@
-import { getHistoryStart } from "@/domain/replyHistory";
 import type { Mode } from "@/domain/settings";
-import { translate } from "@/i18n";
+import { MINUTE_MS } from "@/domain/time";
 
 import type { App } from "./app";
 import { closeReturnedCalls } from "./closeReturnedCalls";
 import { deliverAlerts } from "./deliverAlerts";
-import { getMissingPermission, notifyUser, refreshDiagnostics } from "./deviceState";
+import { refreshDiagnostics } from "./deviceState";
 import { loadApp } from "./loadApp";
+import { dismissProblem, notifyProblem, syncPauseNotification } from "./problemNotifications";
 import { processMissedCalls } from "./processMissedCalls";
+import { removeExpiredRecords } from "./removeExpiredRecords";
 import { sendReplies } from "./sendReplies";
 import { syncAlertReceipts } from "./syncAlertReceipts";
 import { syncAssistantDevice } from "./syncAssistantDevice";
 import { syncNativeState } from "./syncNativeState";
 
-export type RunTrigger = "foreground" | "background";
+const REPEAT_DELAY_MS = MINUTE_MS;
+
+type RunTrigger = "foreground" | "background";
 
 type Step = (app: App) => Promise<void>;
 
-/** Notifies the owner once each time that a missing permission pauses automation. */
-async function reportPause(app: App): Promise<void> {
-  const { progress, settings } = app.stores;
-  const missingPermission = settings.get().automationOn ? getMissingPermission(app) : null;
-  if (missingPermission === progress.get().notifiedPermission) return;
-  if (missingPermission !== null) {
-    const permission = translate(`permissions.names.${missingPermission}`);
-    await notifyUser(app, {
-      id: "automationPaused",
-      title: translate("notifications.automationPaused.title"),
-      body: translate("notifications.automationPaused.body", { permission }),
-      target: { kind: "home" },
-    });
-  }
-  await progress.update({ notifiedPermission: missingPermission });
-}
-
-async function removeExpiredRecords({ stores, services }: App): Promise<void> {
-  const historyStart = getHistoryStart(services.clock.now());
-  await stores.log.removeExcessEntries();
-  await stores.handledCalls.removeMarkersBefore(stores.progress.get().scanStart ?? 0);
-  await stores.clearedReplies.removeRecords((replies) =>
-    replies.filter((reply) => reply.repliedAt < historyStart),
-  );
-}
-
 function recordBackgroundRun({ stores, services }: App): Promise<void> {
-  return stores.progress.update({ lastBackgroundRunAt: services.clock.now() });
+  return stores.automationState.update({ lastBackgroundRunAt: services.clock.now() });
 }
 
-function reportRunFailure(app: App): Promise<void> {
-  return notifyUser(app, {
-    id: "runFailed",
-    title: translate("notifications.runFailed.title"),
-    body: translate("notifications.runFailed.body"),
-    target: { kind: "home" },
-  });
+/** The failed run may have left a call or a text waiting, so it is repeated. */
+async function scheduleRepeatRun({ stores, services }: App): Promise<void> {
+  if (!stores.settings.get().automationOn) return;
+  await services.scheduler.setAlarm(services.clock.now() + REPEAT_DELAY_MS);
+}
+
+function notifyRunFailed(app: App): Promise<void> {
+  return notifyProblem(app, "runFailed");
+}
+
+function dismissRunFailure(app: App): Promise<void> {
+  return dismissProblem(app, "runFailed");
 }
 
 /** Returns the stages of a run, in order. The steps of one stage run concurrently. */
@@ -64,7 +46,7 @@ function getStages(mode: Mode | null, trigger: RunTrigger): Step[][] {
     [syncNativeState, processMissedCalls],
     [closeReturnedCalls],
     [sendReplies, deliverAlerts, isForeground ? refreshDiagnostics : recordBackgroundRun],
-    [reportPause, removeExpiredRecords, syncAssistantDevice],
+    [syncPauseNotification, removeExpiredRecords, syncAssistantDevice],
     isForeground ? [syncAlertReceipts] : [],
   ];
 }
@@ -98,11 +80,17 @@ export async function processPendingWork(
   trigger: RunTrigger = "foreground",
 ): Promise<void> {
   const hasSucceeded = (await runStep(app, loadApp)) && (await runStages(app, trigger));
+  const hadFailed = app.runtime.hasRunFailed.get();
   app.runtime.hasRunFailed.set(!hasSucceeded);
-  if (!hasSucceeded && trigger === "background") await runStep(app, reportRunFailure);
+  if (!hasSucceeded) {
+    await runStep(app, scheduleRepeatRun);
+    if (trigger === "background" && !hadFailed) await runStep(app, notifyRunFailed);
+  } else if (hadFailed) {
+    await runStep(app, dismissRunFailure);
+  }
 }
 
-/** Starts a run without waiting for the radio or the relay. Every user action ends with it. */
+/** Starts a run without waiting for the radio or the relay. */
 export function requestRun(app: App): void {
   void processPendingWork(app);
 }

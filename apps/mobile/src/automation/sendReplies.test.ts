@@ -44,6 +44,21 @@ describe("a failed text", () => {
     expect(phone.scheduler.alarmTime).toBe(START_TIME + 5 * MINUTE_MS);
   });
 
+  it("keeps its second retry for later when both are overdue", async () => {
+    phone.clock.setTime(START_TIME + 6 * MINUTE_MS);
+    await phone.rebootPhone();
+    await restoreSignal();
+
+    expect(phone.getTextedNumbers()).toEqual([CALLER]);
+  });
+
+  it("expires when the phone was off for more than a day", async () => {
+    phone.clock.setTime(START_TIME + 25 * HOUR_MS);
+    await phone.rebootPhone();
+
+    expect(phone.getEntries()).toMatchObject([{ smsError: "expired", attempts: 1 }]);
+  });
+
   it("is attempted three times in all", async () => {
     await phone.advanceTime(HOUR_MS);
 
@@ -142,7 +157,7 @@ describe("a failed text", () => {
 
 describe("an attempt that has no result", () => {
   beforeEach(async () => {
-    phone.smsSender.resultGate = createPendingPromise();
+    phone.smsSender.resultPromise = createPendingPromise();
     void phone.missCall(CALLER);
     await waitForRuns();
   });

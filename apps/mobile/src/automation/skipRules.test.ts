@@ -22,6 +22,34 @@ describe("the duplicate window", () => {
     await phone.missCall(CALLER);
   }
 
+  it.each([
+    [10, "skipped_duplicate"],
+    [10.1, "sent"],
+  ])("gives a call %d minutes later the status %s", async (minutes, status) => {
+    await missTwoCalls(minutes);
+
+    expect(phone.getSmsStatuses()).toEqual(["sent", status]);
+  });
+
+  it("gives one text for calls far apart that are first seen together", async () => {
+    phone.addCallLogRow({ number: CALLER });
+    await phone.advanceTime(30 * MINUTE_MS);
+    await phone.missCall(CALLER);
+
+    expect(phone.getTextedNumbers()).toEqual([CALLER]);
+  });
+
+  it("does not count a retry that Clear log has dropped", async () => {
+    phone.smsSender.errorCode = "no_service";
+    await phone.missCall(CALLER);
+    await clearLog(phone.app);
+    await phone.advanceTime(MINUTE_MS);
+    phone.smsSender.errorCode = null;
+    await phone.missCall(CALLER);
+
+    expect(phone.getTextedNumbers()).toEqual([CALLER]);
+  });
+
   it("holds while the first text waits for a retry", async () => {
     phone.smsSender.errorCode = "no_service";
     await missTwoCalls(3);
@@ -36,7 +64,7 @@ describe("the duplicate window", () => {
     expect(phone.getSmsStatuses()).toEqual(["failed", "skipped_duplicate"]);
   });
 
-  it("ends when the first text has failed for good", async () => {
+  it("ends when the first text has no retry left", async () => {
     phone.smsSender.errorCode = "no_service";
     await missTwoCalls(7);
 
@@ -74,7 +102,7 @@ describe("after 30 automatic texts", () => {
   });
 
   it("texts again an hour later", async () => {
-    await phone.advanceTime(59 * MINUTE_MS);
+    await phone.advanceTime(HOUR_MS);
     await phone.missCall(CALLER);
 
     expect(phone.getTextedNumbers()).toContain(CALLER);

@@ -6,24 +6,24 @@ import { groupByDay, type DayGroupItem } from "@/domain/dayGroups";
 import { formatDay } from "@/i18n/format";
 import { CardSegment } from "@/ui/Card";
 import { SectionLabel } from "@/ui/Section";
-import { VirtualList, type ListChrome } from "@/ui/VirtualList";
+import { VirtualList, type ListLayoutProps } from "@/ui/VirtualList";
 
 import { useAppValue } from "./appContext";
 
 /** A row subscribes to its own record, so a change to one record renders one row. */
 type RowComponent = ComponentType<{ id: string }>;
 
-interface DayListProps extends ListChrome {
+interface DayListProps extends ListLayoutProps {
   records: readonly { id: string; callAt: string }[];
   Row: RowComponent;
 }
 
 /** Records from the latest call, in one card per day. */
-export function DayList({ records, Row, ...chrome }: DayListProps): ReactElement {
+export function DayList({ records, Row, ...layoutProps }: DayListProps): ReactElement {
   const items = useMemo(() => groupByDay(records), [records]);
   return (
     <VirtualList
-      {...chrome}
+      {...layoutProps}
       items={items}
       renderItem={(item) => <DayListItem {...item} Row={Row} />}
     />

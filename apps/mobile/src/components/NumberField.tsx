@@ -13,6 +13,7 @@ export function NumberField(props: NumberFieldProps): ReactElement {
     <TextField
       label={translate("common.numberField.label")}
       placeholder={translate("common.numberField.placeholder")}
+      autoFocus
       inputMode="tel"
       autoComplete="off"
       enterKeyHint="done"

@@ -14,7 +14,7 @@ export function StorageNotices(): ReactElement {
   const hasRunFailed = useAppValue(({ runtime }) => runtime.hasRunFailed.get());
   const unreadableCount = useAppValue(({ stores }) => stores.database.getUnreadableKeys().length);
   const runConfirmedAction = useConfirmedAction();
-  const removalQuestion = {
+  const removalConfirmation = {
     title: translate("errors.unreadableRecords.title"),
     message: translate("errors.unreadableRecords.message"),
     confirmLabel: translate("errors.unreadableRecords.action"),
@@ -36,7 +36,7 @@ export function StorageNotices(): ReactElement {
           text={translate("errors.unreadableRecords.notice", { count: unreadableCount })}
           action={{
             label: translate("errors.unreadableRecords.action"),
-            onPress: () => runConfirmedAction(removalQuestion, removeUnreadableRecords),
+            onPress: () => runConfirmedAction(removalConfirmation, removeUnreadableRecords),
           }}
         />
       )}

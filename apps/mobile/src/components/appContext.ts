@@ -30,6 +30,6 @@ export function useHomeRegion(): string {
   return useAppValue(({ runtime }) => runtime.device.get().homeRegion);
 }
 
-export function useIs24HourClock(): boolean {
+export function use24HourClock(): boolean {
   return useAppValue(({ runtime }) => runtime.device.get().uses24HourClock);
 }

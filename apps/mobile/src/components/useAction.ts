@@ -1,11 +1,8 @@
 import { useState } from "react";
 
-import { updateSettings } from "@/automation/actions/settingsActions";
 import type { App } from "@/automation/app";
-import type { Settings } from "@/domain/settings";
 import { translate, type TranslationKey } from "@/i18n";
-import type { SystemSettingsPage } from "@/services/device";
-import { useConfirmation, type Question } from "@/ui/Dialog";
+import { useConfirmation, type ConfirmationOptions } from "@/ui/Dialog";
 import { showToast } from "@/ui/Toast";
 
 import { useApp } from "./appContext";
@@ -36,22 +33,12 @@ export function useBusyAction(): [isBusy: boolean, runAction: RunAction] {
   return [isBusy, runBusyAction];
 }
 
-/** Like `useAction`, for a destructive action that runs only if the user confirms `question`. */
-export function useConfirmedAction(): (question: Question, action: Action) => void {
+/** Like `useAction`, for a destructive action that runs only if the user confirms `confirmation`. */
+export function useConfirmedAction(): (confirmation: ConfirmationOptions, action: Action) => void {
   const runAction = useAction();
   const askConfirmation = useConfirmation();
-  return (question, action) =>
+  return (confirmation, action) =>
     runAction(async (app) => {
-      if (await askConfirmation({ ...question, isDestructive: true })) await action(app);
+      if (await askConfirmation({ ...confirmation, isDestructive: true })) await action(app);
     });
-}
-
-export function useSaveSettings(): (changes: Partial<Settings>) => void {
-  const runAction = useAction();
-  return (changes) => runAction((app) => updateSettings(app, changes));
-}
-
-export function useOpenSystemSettings(): (page: SystemSettingsPage) => void {
-  const runAction = useAction();
-  return (page) => runAction((app) => app.services.device.openSettings(page), "common.openFailed");
 }

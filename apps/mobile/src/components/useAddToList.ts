@@ -2,12 +2,16 @@ import { addToList } from "@/automation/actions/listActions";
 import type { ListCandidate, ListEntry, ListName } from "@/domain/numberList";
 import { translate } from "@/i18n";
 import { formatCaller } from "@/i18n/format";
-import { useConfirmation, type Question } from "@/ui/Dialog";
+import { useConfirmation, type ConfirmationOptions } from "@/ui/Dialog";
 import { showToast } from "@/ui/Toast";
 
 import { useApp, useHomeRegion } from "./appContext";
 
-function createMoveQuestion(entries: ListEntry[], list: ListName, homeRegion: string): Question {
+function createMoveConfirmation(
+  entries: ListEntry[],
+  list: ListName,
+  homeRegion: string,
+): ConfirmationOptions {
   const sentences = entries.flatMap((entry) => [
     translate("lists.move.current", {
       caller: formatCaller(entry, homeRegion),
@@ -40,7 +44,7 @@ export function useAddToList(): (list: ListName, candidates: ListCandidate[]) =>
       .filter((entry) => entry.list !== list);
     const isConfirmed =
       movedEntries.length === 0 ||
-      (await askConfirmation(createMoveQuestion(movedEntries, list, homeRegion)));
+      (await askConfirmation(createMoveConfirmation(movedEntries, list, homeRegion)));
     if (!isConfirmed) return false;
 
     await addToList(app, list, candidates);

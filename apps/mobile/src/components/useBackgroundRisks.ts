@@ -7,12 +7,14 @@ export function useBackgroundRisks(): BackgroundRisk[] {
   return useAppValue(({ stores, runtime }) => {
     const diagnostics = runtime.diagnostics.get();
     if (diagnostics === null) return [];
-    const { automationEnabledAt, lastBackgroundRunAt } = stores.progress.get();
+    const { automationEnabledAt, lastBackgroundRunAt } = stores.automationState.get();
+    const { automationOn, disabledSubscriptionIds } = stores.settings.get();
     const state = {
       powerStatus: diagnostics.powerStatus,
       simCards: runtime.device.get().simCards,
-      automationEnabledAt: stores.settings.get().automationOn ? automationEnabledAt : null,
+      automationEnabledAt: automationOn ? automationEnabledAt : null,
       lastBackgroundRunAt,
+      disabledSubscriptionIds,
     };
     return findBackgroundRisks(state, runtime.now.get());
   });

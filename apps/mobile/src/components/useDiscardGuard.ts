@@ -9,7 +9,7 @@ import { useConfirmedAction } from "./useAction";
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   const runConfirmedAction = useConfirmedAction();
-  const question = {
+  const confirmation = {
     title: translate("common.discard.title"),
     message: translate("common.discard.message"),
     confirmLabel: translate("common.discard.confirm"),
@@ -17,6 +17,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   };
 
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    runConfirmedAction(question, async () => navigation.dispatch(data.action)),
+    runConfirmedAction(confirmation, async () => navigation.dispatch(data.action)),
   );
 }

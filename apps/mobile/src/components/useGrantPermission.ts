@@ -1,4 +1,4 @@
-import { requestPermission } from "@/automation/actions/settingsActions";
+import { requestPermission } from "@/automation/actions/permissionActions";
 import type { PermissionName } from "@/domain/permissions";
 import type { SystemSettingsPage } from "@/services/device";
 

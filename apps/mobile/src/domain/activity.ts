@@ -4,12 +4,12 @@ import type { LogEntry } from "./logEntry";
 
 export const CHART_DAY_COUNT = 14;
 
-export interface DailyCallCount {
+interface DailyCallCount {
   dayStart: string;
   callCount: number;
 }
 
-export interface TextsToday {
+interface TextsToday {
   count: number;
   lastSentAt: string | null;
 }

@@ -13,6 +13,10 @@ describe("sanitizeLabel", () => {
 });
 
 describe("createAlertPayload", () => {
+  it("carries the caller's name", () => {
+    expect(createAlertPayload(buildLogEntry({ name: "Maya" }), "Dr. Alvarez").name).toBe("Maya");
+  });
+
   it("sends no name when nothing is left of it", () => {
     expect(createAlertPayload(buildLogEntry({ name: "\u0000" }), "Dr. Alvarez").name).toBeNull();
   });

@@ -51,8 +51,8 @@ export function findReturnedCalls(
 ): LogEntry[] {
   const lastConnectedTimes = new Map<string | null, number>();
   for (const row of rows.filter(isConnectedCall)) {
-    const { number, homeNumber } = getCallerNumbers(row, homeRegion);
-    for (const reading of [number, homeNumber]) {
+    const { number, alternateNumber } = getCallerNumbers(row, homeRegion);
+    for (const reading of [number, alternateNumber]) {
       const previousTime = lastConnectedTimes.get(reading) ?? 0;
       lastConnectedTimes.set(reading, Math.max(previousTime, row.startedAt));
     }

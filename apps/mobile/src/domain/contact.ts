@@ -1,6 +1,6 @@
 import { containsNumberSuffix, normalizePhoneNumber } from "./phoneNumber";
 
-export interface ContactNumber {
+interface ContactNumber {
   /** The number as the user saved it. */
   number: string;
   label: string | null;

@@ -10,6 +10,7 @@ const TWO_DAYS_AGO = START_TIME - 2 * DAY_MS;
 const HEALTHY_STATE: BackgroundState = {
   powerStatus: { batteryUse: "unrestricted", canHibernate: false },
   simCards: [PERSONAL_SIM],
+  disabledSubscriptionIds: [],
   automationEnabledAt: TWO_DAYS_AGO,
   lastBackgroundRunAt: START_TIME - HOUR_MS,
 };
@@ -17,6 +18,7 @@ const HEALTHY_STATE: BackgroundState = {
 describe("findBackgroundRisks", () => {
   it.each<[Partial<BackgroundState>, string[]]>([
     [{}, []],
+    [{ disabledSubscriptionIds: [1] }, ["sims_disabled"]],
     [{ simCards: [] }, ["no_sim"]],
     [{ powerStatus: { batteryUse: "optimized", canHibernate: false } }, ["battery_optimized"]],
     [

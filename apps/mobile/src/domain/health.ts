@@ -12,6 +12,7 @@ export interface PowerStatus {
 export interface BackgroundState {
   powerStatus: PowerStatus;
   simCards: readonly SimCard[];
+  disabledSubscriptionIds: readonly number[];
   /** When automation was switched on (epoch ms), or `null` while it is off. */
   automationEnabledAt: number | null;
   lastBackgroundRunAt: number | null;
@@ -19,6 +20,7 @@ export interface BackgroundState {
 
 export type BackgroundRisk =
   | "no_sim"
+  | "sims_disabled"
   | "battery_restricted"
   | "not_running"
   | "battery_optimized"
@@ -33,6 +35,9 @@ export function findBackgroundRisks(state: BackgroundState, now: number): Backgr
 
   const risks: BackgroundRisk[] = [];
   if (simCards.length === 0) risks.push("no_sim");
+  else if (simCards.every((sim) => state.disabledSubscriptionIds.includes(sim.subscriptionId))) {
+    risks.push("sims_disabled");
+  }
   if (powerStatus.batteryUse === "restricted") risks.push("battery_restricted");
   if (isRunOverdue) risks.push("not_running");
   if (powerStatus.batteryUse === "optimized") risks.push("battery_optimized");

@@ -17,6 +17,7 @@ const CANCELLATION_CODES = [
   "list_unreadable",
   "call_returned",
   "sim_disabled",
+  "expired",
 ] as const;
 
 const SKIP_STATUSES = [
@@ -36,7 +37,7 @@ export const logEntrySchema = v.object({
   loggedAt: v.string(),
   /** Empty for a hidden caller. */
   number: v.string(),
-  homeNumber: v.nullable(v.string()),
+  alternateNumber: v.nullable(v.string()),
   name: v.nullable(v.string()),
   isContact: v.boolean(),
   isPrivate: v.boolean(),
@@ -51,6 +52,8 @@ export const logEntrySchema = v.object({
   smsError: v.nullable(
     v.picklist([...RADIO_ERROR_CODES, ...SIM_ERROR_CODES, ...CANCELLATION_CODES]),
   ),
+  /** When the call was logged, or the owner last asked to send its text. */
+  queuedAt: v.string(),
   attempts: v.number(),
   /** Set from just before an attempt until its result is stored. */
   sendStartedAt: v.nullable(v.string()),

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { DEFAULT_SETTINGS } from "@/state/defaultSettings";
 
-import { countSmsSegments, findCostlyCharacter, renderMessage, validateMessage } from "./message";
+import { countSmsSegments, findNonGsmCharacter, renderMessage, validateMessage } from "./message";
 import { MESSAGE_SETTINGS } from "./settings";
 
 describe("renderMessage", () => {
@@ -56,13 +56,13 @@ describe("countSmsSegments", () => {
   });
 });
 
-describe("findCostlyCharacter", () => {
+describe("findNonGsmCharacter", () => {
   it("names the character that adds a segment", () => {
-    expect(findCostlyCharacter("I’ll call".padEnd(90, "."))).toBe("’");
+    expect(findNonGsmCharacter("I’ll call".padEnd(90, "."))).toBe("’");
   });
 
   it("ignores a special character that adds no segment", () => {
-    expect(findCostlyCharacter("I’ll call")).toBeNull();
+    expect(findNonGsmCharacter("I’ll call")).toBeNull();
   });
 });
 
@@ -71,6 +71,9 @@ describe("validateMessage", () => {
     ["whitespace", " \n\u00A0", "empty"],
     ["481 characters", "a".repeat(481), "too_long"],
     ["only the placeholder", "{name}", "only_name"],
+    ["a zero-width space", "\u200B", "empty"],
+    ["a mistyped placeholder", "Hi {first name}", "unknown_placeholder"],
+    ["doubled braces", "Hi {{name}}", "unknown_placeholder"],
     ["480 emoji", "🙂".repeat(480), null],
   ])("validates %s", (_description, template, expected) => {
     expect(validateMessage(template, "knownMessage")).toBe(expected);

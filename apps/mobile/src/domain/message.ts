@@ -5,14 +5,16 @@ import type { MessageSetting } from "./settings";
 export const NAME_PLACEHOLDER = "{name}";
 export const MAX_MESSAGE_LENGTH = 480;
 /** A message of more segments gets a cost notice. */
-export const MAX_USUAL_SEGMENT_COUNT = 3;
+export const SEGMENT_WARNING_THRESHOLD = 3;
 
+const BLANK_TEXT = /^[\s\p{Cf}]*$/u;
 const PLACEHOLDERS = /\{name\}/gi;
+const OTHER_PLACEHOLDER = /\{[\p{L} _-]+\}|\[(first ?)?name\]/iu;
 const LEADING_PLACEHOLDER = /^\s*\{name\}[\s,.:;!?–—-]*/i;
 const PLACEHOLDERS_BEFORE_PUNCTUATION = /,? *\{name\}(?=[,.:;!?]|\s*$)/gi;
 const SPACED_PLACEHOLDERS = / ?\{name\}/gi;
 
-export type MessageError = "empty" | "too_long" | "name_not_allowed" | "only_name";
+type MessageError = "empty" | "too_long" | "name_not_allowed" | "unknown_placeholder" | "only_name";
 
 export function hasNamePlaceholder(template: string): boolean {
   return template.toLowerCase().includes(NAME_PLACEHOLDER);
@@ -43,7 +45,7 @@ function isGsmCharacter(character: string): boolean {
 }
 
 /** Returns the first character outside the GSM alphabet, if such characters add segments. */
-export function findCostlyCharacter(text: string): string | null {
+export function findNonGsmCharacter(text: string): string | null {
   const characters = Array.from(text);
   const gsmText = characters.map((character) => (isGsmCharacter(character) ? character : "?"));
   if (countSmsSegments(gsmText.join("")) >= countSmsSegments(text)) return null;
@@ -56,8 +58,9 @@ export function allowsNamePlaceholder(setting: MessageSetting): boolean {
 
 export function validateMessage(template: string, setting: MessageSetting): MessageError | null {
   const text = template.trim();
-  if (text === "") return "empty";
+  if (BLANK_TEXT.test(text)) return "empty";
   if (countCharacters(text) > MAX_MESSAGE_LENGTH) return "too_long";
   if (!allowsNamePlaceholder(setting) && hasNamePlaceholder(text)) return "name_not_allowed";
-  return renderMessage(text, null) === "" ? "only_name" : null;
+  if (OTHER_PLACEHOLDER.test(renderMessage(text, "A"))) return "unknown_placeholder";
+  return BLANK_TEXT.test(renderMessage(text, null)) ? "only_name" : null;
 }

@@ -1,19 +1,19 @@
-import { getCallerNumbers } from "./caller";
+import { identifyCaller } from "./caller";
 import type { CallLogRow } from "./callLog";
-import { findContact, type Contact } from "./contact";
+import type { Contact } from "./contact";
 import type { LogEntry, MessageKind, SkipStatus } from "./logEntry";
 import { renderMessage } from "./message";
 import { getCallerMembership } from "./numberList";
 import { isNumberInRegion, isSafeToText } from "./phoneNumber";
-import { decideAlertStatus, isSimDisabled, type OwnerRules } from "./queuedWork";
+import { decideAlertStatus, type OwnerRules } from "./queuedWork";
 import { isDuplicateCall, isRateLimitReached, type ReplyRecord } from "./replyHistory";
-import { isAfterHours, MESSAGE_SETTINGS, type Settings } from "./settings";
+import { isAfterHours, isSimDisabled, MESSAGE_SETTINGS, type Settings } from "./settings";
 import type { SimCard } from "./simCard";
 import { HOUR_MS, toTimestamp } from "./time";
 
 const MAX_REPLY_DELAY_MS = HOUR_MS;
 
-export interface CallContext extends OwnerRules {
+interface CallContext extends OwnerRules {
   now: number;
   homeRegion: string;
   simCards: readonly SimCard[];
@@ -28,7 +28,7 @@ function createBaseEntry(id: string, call: CallLogRow, now: number): LogEntry {
     callAt: toTimestamp(call.startedAt),
     loggedAt: toTimestamp(now),
     number: "",
-    homeNumber: null,
+    alternateNumber: null,
     name: null,
     isContact: false,
     isPrivate: false,
@@ -38,6 +38,7 @@ function createBaseEntry(id: string, call: CallLogRow, now: number): LogEntry {
     text: "",
     smsStatus: "skipped_no_number",
     smsError: null,
+    queuedAt: toTimestamp(now),
     attempts: 0,
     sendStartedAt: null,
     lastAttemptAt: null,
@@ -69,7 +70,7 @@ function findSkipStatus(
 ): SkipStatus | null {
   const { settings, recentReplies, now } = context;
   if (!isSafeToText(number)) return "skipped_unsafe_number";
-  if (isDuplicateCall(recentReplies, number, call.startedAt)) return "skipped_duplicate";
+  if (isDuplicateCall(recentReplies, { ...call, number }, now)) return "skipped_duplicate";
   if (isSimDisabled(settings, call.subscriptionId)) return "skipped_sim";
   if (!settings.repliesToForeignNumbers && !isContact && isForeignNumber(call, number, context)) {
     return "skipped_foreign";
@@ -83,9 +84,9 @@ function findSkipStatus(
 
 /**
  * The order of handling. Returns the call's log entry, whose `pending` statuses queue its text and
- * its alert, or `null` when the call must leave no trace.
+ * its alert, or `null` when the call must not be logged.
  */
-export function handleMissedCall(
+export function createLogEntry(
   entryId: string,
   call: CallLogRow,
   context: CallContext,
@@ -93,16 +94,14 @@ export function handleMissedCall(
   const { settings, homeRegion } = context;
   if (!settings.automationOn) return null;
 
-  const caller = getCallerNumbers(call, homeRegion);
+  const { contact, ...caller } = identifyCaller(call, context.contacts, homeRegion);
   const baseEntry = createBaseEntry(entryId, call, context.now);
   if (caller.number === "") return baseEntry;
 
   const membership = getCallerMembership(caller, context.getMembership);
   if (membership === "blocked") return null;
 
-  const contact = findContact(context.contacts, caller.number, homeRegion);
   const isContact = contact !== null;
-
   const messageKind = selectMessageKind(call, isContact, settings);
   const text = renderMessage(settings[MESSAGE_SETTINGS[messageKind]], contact?.firstName ?? null);
   const smsStatus = findSkipStatus(call, caller.number, isContact, context) ?? "pending";

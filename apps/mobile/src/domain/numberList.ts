@@ -1,6 +1,8 @@
 import * as v from "valibot";
 
 import type { CallerNumbers } from "./caller";
+import { MIN_SUBSCRIBER_DIGITS } from "./dialString";
+import { isPartialFormOf } from "./phoneNumber";
 
 export const LIST_NAMES = ["whitelist", "private", "blocked"] as const;
 
@@ -22,14 +24,36 @@ export type MembershipLookup = (normalizedNumber: string) => ListMembership;
 
 const MEMBERSHIPS_BY_PRECEDENCE = ["blocked", "unreadable", "private", "whitelist"] as const;
 
+function selectMembership(memberships: readonly ListMembership[]): ListMembership {
+  return MEMBERSHIPS_BY_PRECEDENCE.find((membership) => memberships.includes(membership)) ?? null;
+}
+
+/** Without an exact match, the lookup tries partial forms, which some networks send as caller ID. */
+export function createMembershipLookup(entries: readonly ListEntry[]): MembershipLookup {
+  const entriesBySuffix = new Map<string, ListEntry[]>();
+  for (const entry of entries) {
+    const suffix = entry.number.slice(-MIN_SUBSCRIBER_DIGITS);
+    entriesBySuffix.set(suffix, [...(entriesBySuffix.get(suffix) ?? []), entry]);
+  }
+
+  return (number) => {
+    const candidates = entriesBySuffix.get(number.slice(-MIN_SUBSCRIBER_DIGITS));
+    if (candidates === undefined) return null;
+    const matches = candidates.filter(
+      (entry) => isPartialFormOf(entry.number, number) || isPartialFormOf(number, entry.number),
+    );
+    const exactMatch = matches.find((entry) => entry.number === number);
+    return exactMatch?.list ?? selectMembership(matches.map((entry) => entry.list));
+  };
+}
+
 /** Abroad, a caller is on a list if either reading of their number is. */
 export function getCallerMembership(
-  { number, homeNumber }: CallerNumbers,
+  { number, alternateNumber }: CallerNumbers,
   getMembership: MembershipLookup,
 ): ListMembership {
-  if (homeNumber === null) return getMembership(number);
-  const memberships = [getMembership(number), getMembership(homeNumber)];
-  return MEMBERSHIPS_BY_PRECEDENCE.find((membership) => memberships.includes(membership)) ?? null;
+  if (alternateNumber === null) return getMembership(number);
+  return selectMembership([getMembership(number), getMembership(alternateNumber)]);
 }
 
 /** Reads a route parameter. Anything but a list's name selects the first list. */

@@ -5,8 +5,8 @@ const LINK_CODE = /[?&]CODE=([0-9A-Z-]+)/;
 const GROUPED_CODE = /\b[0-9A-Z]{4}(?:\p{Pd}[0-9A-Z]{4}){3}\b/u;
 const SEPARATORS = /[\s\p{P}\p{Cf}]/gu;
 
-export type PairingCodeError = "empty" | "wrong_length" | "invalid_character";
-export type PairingCodeResult = { code: string } | { error: PairingCodeError };
+type PairingCodeError = "empty" | "wrong_length" | "invalid_character";
+type PairingCodeResult = { code: string } | { error: PairingCodeError };
 
 /** Reads a typed code, a pairing link or the whole shared message. */
 export function parsePairingCode(input: string): PairingCodeResult {

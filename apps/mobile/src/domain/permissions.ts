@@ -28,3 +28,13 @@ export function findMissingDndPermission(
 ): PermissionName | null {
   return DND_PERMISSIONS.find((name) => !granted.includes(name)) ?? null;
 }
+
+/** Also considers the optional permissions, except those of a Do Not Disturb that is off. */
+export function findMissingPermission(
+  granted: readonly PermissionName[],
+  isDndOn: boolean,
+): PermissionName | null {
+  const isUsed = (name: PermissionName): boolean =>
+    isDndOn || (name !== "callScreening" && name !== "dndAccess");
+  return PERMISSION_NAMES.find((name) => isUsed(name) && !granted.includes(name)) ?? null;
+}

@@ -27,12 +27,22 @@ export function getNextAttemptTime(entry: LogEntry): number | null {
   return retryTime === undefined ? null : Date.parse(retryTime);
 }
 
+export function isTextQueued(entry: LogEntry): boolean {
+  return getNextAttemptTime(entry) !== null;
+}
+
 export function canSendManually(entry: LogEntry): boolean {
   return MANUALLY_SENDABLE_STATUSES.includes(entry.smsStatus);
 }
 
-export function queueManualAttempt(entry: LogEntry): LogEntry {
-  return { ...entry, smsStatus: "pending", smsError: null, isManualSend: true };
+export function queueManualAttempt(entry: LogEntry, now: number): LogEntry {
+  return {
+    ...entry,
+    smsStatus: "pending",
+    smsError: null,
+    queuedAt: toTimestamp(now),
+    isManualSend: true,
+  };
 }
 
 export function startAttempt(entry: LogEntry, now: number): LogEntry {
@@ -51,8 +61,11 @@ export function startAttempt(entry: LogEntry, now: number): LogEntry {
 function getRemainingRetryTimes(entry: LogEntry, result: AttemptResult, now: number): string[] {
   // An unconfirmed text may have arrived, so only the owner may repeat it.
   if (result === "sent" || result === "unconfirmed") return [];
-  if (entry.attempts > 1 || entry.isManualSend) return entry.retryTimes;
-  return RETRY_DELAYS_MS.map((delay) => toTimestamp(now + delay));
+  if (entry.attempts === 1 && !entry.isManualSend) {
+    return RETRY_DELAYS_MS.map((delay) => toTimestamp(now + delay));
+  }
+  // After a late wake-up both retries are overdue, and would otherwise run in the same instant.
+  return entry.retryTimes.map((time) => toTimestamp(Math.max(Date.parse(time), now + MINUTE_MS)));
 }
 
 export function finishAttempt(entry: LogEntry, result: AttemptResult, now: number): LogEntry {

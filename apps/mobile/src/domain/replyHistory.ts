@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import * as v from "valibot";
 
 import type { LogEntry } from "./logEntry";
+import { isTextQueued } from "./replyAttempt";
 import { HOUR_MS, toTimestamp } from "./time";
 
 export const DUPLICATE_WINDOW_MINUTES = 10;
@@ -14,6 +15,7 @@ export const replyRecordSchema = v.object({
   id: v.string(),
   number: v.string(),
   callAt: v.string(),
+  /** The time of the last attempt, or the current time while the text is queued. */
   repliedAt: v.string(),
   isManualSend: v.boolean(),
 });
@@ -25,7 +27,7 @@ export function getHistoryStart(now: number): string {
   return toTimestamp(now - HISTORY_DURATION_MS);
 }
 
-function mayReachCaller(entry: LogEntry): boolean {
+function isSentOrQueued(entry: LogEntry): boolean {
   return (
     entry.smsStatus === "sent" ||
     entry.smsStatus === "pending" ||
@@ -34,32 +36,41 @@ function mayReachCaller(entry: LogEntry): boolean {
   );
 }
 
+/** The upper bound ignores replies that a clock correction has left in the future. */
+function isRepliedBetween(reply: ReplyRecord, startTime: number, endTime: number): boolean {
+  const replyTime = Date.parse(reply.repliedAt);
+  return replyTime >= startTime && replyTime <= endTime;
+}
+
 export function getRecentReplies(entries: readonly LogEntry[], now: number): ReplyRecord[] {
   const historyStart = getHistoryStart(now);
   return entries.flatMap((entry) => {
-    const repliedAt = entry.lastAttemptAt ?? entry.loggedAt;
-    if (repliedAt < historyStart || !mayReachCaller(entry)) return [];
+    const repliedAt = isTextQueued(entry) ? toTimestamp(now) : entry.lastAttemptAt;
+    if (repliedAt === null || repliedAt < historyStart || !isSentOrQueued(entry)) return [];
     const { id, number, callAt, isManualSend } = entry;
     return { id, number, callAt, repliedAt, isManualSend };
   });
 }
 
+/**
+ * True within the duplicate window of a replied call. Also true if a reply left after this call
+ * began or is still queued, so that a backlog of calls gets one text.
+ */
 export function isDuplicateCall(
   replies: readonly ReplyRecord[],
-  number: string,
-  startedAt: number,
+  { number, startedAt }: { number: string; startedAt: number },
+  now: number,
 ): boolean {
-  return replies.some(
-    (reply) =>
-      reply.number === number &&
-      Math.abs(dayjs(startedAt).diff(reply.callAt, "minute", true)) <= DUPLICATE_WINDOW_MINUTES,
-  );
+  return replies.some((reply) => {
+    if (reply.number !== number) return false;
+    const intervalMinutes = Math.abs(dayjs(startedAt).diff(reply.callAt, "minute", true));
+    return intervalMinutes <= DUPLICATE_WINDOW_MINUTES || isRepliedBetween(reply, startedAt, now);
+  });
 }
 
 export function isRateLimitReached(replies: readonly ReplyRecord[], now: number): boolean {
-  const windowStart = toTimestamp(now - HOUR_MS);
   const countedReplies = replies.filter(
-    (reply) => !reply.isManualSend && reply.repliedAt > windowStart,
+    (reply) => !reply.isManualSend && isRepliedBetween(reply, now - HOUR_MS, now),
   );
   return countedReplies.length >= MAX_AUTOMATIC_TEXTS_PER_HOUR;
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_WEEKLY_HOURS, isWithinHours } from "./replyHours";
+import { copyMondayTimes, DEFAULT_WEEKLY_HOURS, isWithinHours } from "./replyHours";
 
 function buildSaturdayHours(startHour: number, endHour: number) {
   return DEFAULT_WEEKLY_HOURS.map((_, weekday) => ({
@@ -39,5 +39,20 @@ describe("isWithinHours", () => {
 
   it("treats equal start and end times as 24 hours", () => {
     expect(isWithinHours(buildSaturdayHours(0, 0), Date.parse("2027-01-09T23:59"))).toBe(true);
+  });
+});
+
+describe("copyMondayTimes", () => {
+  it("changes a closed day's times without opening it", () => {
+    const weeklyHours = DEFAULT_WEEKLY_HOURS.with(1, {
+      isOpen: true,
+      startMinute: 60,
+      endMinute: 120,
+    });
+    expect(copyMondayTimes(weeklyHours)[0]).toEqual({
+      isOpen: false,
+      startMinute: 60,
+      endMinute: 120,
+    });
   });
 });

@@ -23,6 +23,12 @@ export const DEFAULT_WEEKLY_HOURS: DayHours[] = Array.from(
   (_, weekday) => ({ isOpen: weekday >= 1 && weekday <= 5, startMinute: 540, endMinute: 1020 }),
 );
 
+/** Gives every day Monday's times, and keeps whether each day is open. */
+export function copyMondayTimes(weeklyHours: readonly DayHours[]): DayHours[] {
+  const [, mondayHours] = weeklyHours;
+  return weeklyHours.map((hours) => ({ ...hours, ...mondayHours, isOpen: hours.isOpen }));
+}
+
 export function endsNextDay(hours: DayHours): boolean {
   return hours.endMinute <= hours.startMinute;
 }

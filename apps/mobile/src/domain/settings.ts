@@ -47,3 +47,7 @@ export type MessageSetting = (typeof MESSAGE_SETTINGS)[keyof typeof MESSAGE_SETT
 export function isAfterHours(settings: Settings, time: number): boolean {
   return settings.replyHoursOn && !isWithinHours(settings.weeklyHours, time);
 }
+
+export function isSimDisabled(settings: Settings, subscriptionId: number | null): boolean {
+  return subscriptionId !== null && settings.disabledSubscriptionIds.includes(subscriptionId);
+}

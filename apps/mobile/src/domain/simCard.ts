@@ -13,7 +13,7 @@ export interface SimCard {
   isDefaultForSms: boolean;
 }
 
-export type SimSelection = { subscriptionId: number } | { errorCode: SimErrorCode };
+type SimSelection = { subscriptionId: number } | { errorCode: SimErrorCode };
 
 /** Selects the SIM that was called. If that is unknown: the default SMS SIM, else the only one. */
 export function selectSimCard(

@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 
 import { formatPhoneNumber } from "@/domain/phoneNumber";
+import type { SimCard } from "@/domain/simCard";
 
 import { translate } from ".";
 
@@ -64,4 +65,8 @@ export function formatShortDateTime(time: Time, now: number, uses24HourClock: bo
 /** Joins the parts of a caption, leaving out those that are absent. */
 export function joinCaption(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+export function formatSimCard({ slotIndex, label }: SimCard): string {
+  return joinCaption(translate("replyRules.simSlot", { slot: slotIndex + 1 }), label);
 }

@@ -5,14 +5,17 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { setFollowUp } from "@/automation/actions/logActions";
 import type { App } from "@/automation/app";
-import { useHomeRegion, useIs24HourClock, useNow } from "@/components/appContext";
+import { useHomeRegion, use24HourClock, useNow } from "@/components/appContext";
 import { CallerAvatar } from "@/components/CallerAvatar";
+import { getTextBadge } from "@/components/entryStatus";
+import { LogLoadFailureNotice, WhenLogLoaded } from "@/components/LogStatus";
 import { useAction } from "@/components/useAction";
 import { useContactCaller } from "@/components/useContactCaller";
-import { useWaitingCallers } from "@/components/useWaitingCallers";
+import { useOpenCallbacks } from "@/components/useOpenCallbacks";
 import type { Callback } from "@/domain/callback";
 import { translate } from "@/i18n";
 import { formatCaller, formatShortDateTime, joinCaption } from "@/i18n/format";
+import { Badge } from "@/ui/Badge";
 import { Button, ButtonRow } from "@/ui/Button";
 import { CardSegment } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
@@ -24,7 +27,7 @@ import { showToast } from "@/ui/Toast";
 import { VirtualList } from "@/ui/VirtualList";
 
 export function CallbacksScreen(): ReactElement {
-  const callbacks = useWaitingCallers();
+  const callbacks = useOpenCallbacks();
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -35,13 +38,20 @@ export function CallbacksScreen(): ReactElement {
         renderItem={({ callback }) => <CallbackCard {...callback} />}
         estimatedItemHeight={134}
         bottomInset={bottom}
-        header={<Footnote>{translate("callbacks.description")}</Footnote>}
+        header={
+          <View style={styles.header}>
+            <Footnote>{translate("callbacks.description")}</Footnote>
+            <LogLoadFailureNotice />
+          </View>
+        }
         emptyState={
-          <EmptyState
-            icon="checkmark-done"
-            title={translate("callbacks.empty")}
-            description={translate("callbacks.emptyDescription")}
-          />
+          <WhenLogLoaded>
+            <EmptyState
+              icon="checkmark-done"
+              title={translate("callbacks.empty")}
+              description={translate("callbacks.emptyDescription")}
+            />
+          </WhenLogLoaded>
         }
       />
     </ScreenFrame>
@@ -50,7 +60,7 @@ export function CallbacksScreen(): ReactElement {
 
 function CallbackCard({ latestEntry: entry, callCount }: Callback): ReactElement {
   const now = useNow();
-  const is24HourClock = useIs24HourClock();
+  const uses24HourClock = use24HourClock();
   const caller = formatCaller(entry, useHomeRegion());
   const contactCaller = useContactCaller();
   const runAction = useAction();
@@ -69,11 +79,13 @@ function CallbackCard({ latestEntry: entry, callCount }: Callback): ReactElement
     <View style={styles.card}>
       <CardSegment isFirst isLast>
         <Row
+          titleLineLimit={2}
           leading={<CallerAvatar entry={entry} />}
           title={caller}
+          accessory={<Badge {...getTextBadge(entry)} />}
           caption={joinCaption(
             translate("callbacks.callCount", { count: callCount }),
-            formatShortDateTime(entry.callAt, now, is24HourClock),
+            formatShortDateTime(entry.callAt, now, uses24HourClock),
           )}
         />
         <View style={styles.actions}>
@@ -94,7 +106,7 @@ function CallbackCard({ latestEntry: entry, callCount }: Callback): ReactElement
             <Button
               isCompact
               variant="neutral"
-              label={translate("callbacks.done")}
+              label={translate("common.done")}
               accessibilityLabel={translate("callbacks.doneWith", { caller })}
               onPress={() => runAction(markDone)}
             />
@@ -106,6 +118,7 @@ function CallbackCard({ latestEntry: entry, callCount }: Callback): ReactElement
 }
 
 const styles = StyleSheet.create({
+  header: { gap: 12 },
   card: { paddingTop: 12 },
   actions: { paddingHorizontal: 16, paddingBottom: 8 },
 });

@@ -3,12 +3,14 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { requestPermission, updateSettings } from "@/automation/actions/settingsActions";
+import { requestPermission } from "@/automation/actions/permissionActions";
+import { updateSettings } from "@/automation/actions/settingsActions";
 import type { App } from "@/automation/app";
 import { hasPermission } from "@/automation/deviceState";
-import { useAppValue } from "@/components/appContext";
-import { useAction, useBusyAction, useOpenSystemSettings } from "@/components/useAction";
+import { useAppValue, useSettings } from "@/components/appContext";
+import { useAction, useBusyAction } from "@/components/useAction";
 import { getPermissionSettingsPage } from "@/components/useGrantPermission";
+import { useOpenSystemSettings } from "@/components/useOpenSystemSettings";
 import {
   OPTIONAL_PERMISSIONS,
   REQUIRED_PERMISSIONS,
@@ -20,6 +22,7 @@ import { Button } from "@/ui/Button";
 import { RowGroup } from "@/ui/Card";
 import { BackHeader } from "@/ui/Header";
 import type { IconName } from "@/ui/Icon";
+import { navigateBack } from "@/ui/navigateBack";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
@@ -46,6 +49,7 @@ export function PermissionsScreen(): ReactElement {
   const grantedCount = useAppValue(
     (app) => REQUIRED_PERMISSIONS.filter((name) => hasPermission(app, name)).length,
   );
+  const { mode } = useSettings();
   const totalCount = REQUIRED_PERMISSIONS.length;
 
   return (
@@ -53,8 +57,8 @@ export function PermissionsScreen(): ReactElement {
       header={<BackHeader title={translate("permissions.title")} />}
       footer={
         <Button
-          label={translate("permissions.continue")}
-          onPress={() => runAction(continueAsOwner)}
+          label={translate(mode === null ? "permissions.continue" : "common.done")}
+          onPress={mode === null ? () => runAction(continueAsOwner) : navigateBack}
         />
       }
     >

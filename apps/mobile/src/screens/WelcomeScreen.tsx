@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { requestPermission, updateSettings } from "@/automation/actions/settingsActions";
+import { requestPermission } from "@/automation/actions/permissionActions";
+import { updateSettings } from "@/automation/actions/settingsActions";
 import type { App } from "@/automation/app";
 import { useApp } from "@/components/appContext";
 import { useAction } from "@/components/useAction";

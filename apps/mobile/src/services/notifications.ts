@@ -14,6 +14,7 @@ export interface LocalNotification {
 
 export interface Notifications {
   showNotification(notification: LocalNotification): Promise<void>;
+  dismissNotification(id: string): Promise<void>;
   dismissAllNotifications(): Promise<void>;
   /** Returns the push provider's token for this phone. Rejects when none can be issued. */
   getPushToken(): Promise<string>;

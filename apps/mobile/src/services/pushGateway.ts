@@ -43,6 +43,6 @@ export interface PushGateway {
   fetchAlerts(): Promise<void>;
   /** Assistant: tells the owners that these alerts are handled. */
   markHandled(ids: readonly string[]): Promise<void>;
-  /** Assistant: deletes the registration, if any, and forgets the device secret once confirmed. */
+  /** Assistant: deletes the registration, if any, and then the device secret. */
   unregisterDevice(): Promise<void>;
 }

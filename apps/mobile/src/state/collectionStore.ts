@@ -3,7 +3,7 @@ import type * as v from "valibot";
 import type { Database, Write } from "./database";
 import { createObservableValue } from "./observableValue";
 
-export interface CollectionDefinition<Value> {
+interface CollectionDefinition<Value> {
   keyPrefix: string;
   schema: v.GenericSchema<Value>;
   getId: (record: Value) => string;

@@ -1,4 +1,9 @@
-import { listEntrySchema, type ListEntry, type MembershipLookup } from "@/domain/numberList";
+import {
+  createMembershipLookup,
+  listEntrySchema,
+  type ListEntry,
+  type MembershipLookup,
+} from "@/domain/numberList";
 
 import { CollectionStore } from "./collectionStore";
 import type { Database } from "./database";
@@ -7,6 +12,8 @@ const KEY_PREFIX = "list/";
 
 /** Entries are keyed by number, so a number cannot be in two lists. */
 export class ListStore extends CollectionStore<ListEntry> {
+  private index = { entries: this.getAll(), getMembership: createMembershipLookup([]) };
+
   constructor(database: Database) {
     super(database, {
       keyPrefix: KEY_PREFIX,
@@ -15,6 +22,13 @@ export class ListStore extends CollectionStore<ListEntry> {
     });
   }
 
-  readonly getMembership: MembershipLookup = (number) =>
-    this.getById(number)?.list ?? (this.database.hasKey(KEY_PREFIX + number) ? "unreadable" : null);
+  readonly getMembership: MembershipLookup = (number) => {
+    const entries = this.getAll();
+    if (entries !== this.index.entries) {
+      this.index = { entries, getMembership: createMembershipLookup(entries) };
+    }
+    const isUnreadable =
+      this.database.hasKey(KEY_PREFIX + number) && this.getById(number) === undefined;
+    return isUnreadable ? "unreadable" : this.index.getMembership(number);
+  };
 }

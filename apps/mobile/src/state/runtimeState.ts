@@ -7,9 +7,9 @@ import type { Services } from "@/services/services";
 import type { LoadErrorReason } from "./loadError";
 import { createObservableValue, type ObservableValue } from "./observableValue";
 
-export type LoadStatus = "loading" | "loaded" | "failed";
+type LoadStatus = "loading" | "loaded" | "failed";
 
-export interface DeviceState {
+interface DeviceState {
   grantedPermissions: readonly PermissionName[];
   simCards: readonly SimCard[];
   homeRegion: string;
@@ -17,13 +17,13 @@ export interface DeviceState {
 }
 
 /** System settings that only screens show. */
-export interface Diagnostics {
+interface Diagnostics {
   powerStatus: PowerStatus;
   systemCallFilter: SystemCallFilter | null;
   silencingSuspendedUntil: number | null;
 }
 
-export type RelayStatus = "connecting" | "connected" | "offline";
+type RelayStatus = "connecting" | "connected" | "offline";
 
 /** The state that lasts as long as the process. */
 export interface RuntimeState {

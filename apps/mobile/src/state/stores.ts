@@ -22,7 +22,7 @@ const FORMAT_VERSION = 1;
 const formatSchema = v.object({ version: v.number() });
 
 /** Times are epoch milliseconds. */
-const progressSchema = v.object({
+const automationStateSchema = v.object({
   /** Calls that started before this time count as handled, and have no marker. */
   scanStart: v.nullable(v.number()),
   automationEnabledAt: v.nullable(v.number()),
@@ -33,7 +33,7 @@ const progressSchema = v.object({
 
 const registrationSchema = v.object({
   pairingCode: v.nullable(v.string()),
-  /** The relay forgot this device, so the assistant must share the new code. */
+  /** The registration was lost, so the assistant must share the new code. */
   isCodeReplaced: v.boolean(),
   /** The relay has not yet confirmed the deletion of an earlier registration. */
   isDeletionPending: v.boolean(),
@@ -44,7 +44,7 @@ export interface Stores {
   database: Database;
   format: RecordStore<v.InferOutput<typeof formatSchema>>;
   settings: RecordStore<Settings>;
-  progress: RecordStore<v.InferOutput<typeof progressSchema>>;
+  automationState: RecordStore<v.InferOutput<typeof automationStateSchema>>;
   registration: RecordStore<v.InferOutput<typeof registrationSchema>>;
   lists: ListStore;
   log: LogStore;
@@ -60,7 +60,7 @@ export function createStores({ storage, logger }: Pick<Services, "storage" | "lo
     database,
     format: new RecordStore(database, "format", formatSchema, { version: FORMAT_VERSION }),
     settings: new RecordStore(database, "settings", settingsSchema, DEFAULT_SETTINGS),
-    progress: new RecordStore(database, "progress", progressSchema, {
+    automationState: new RecordStore(database, "automationState", automationStateSchema, {
       scanStart: null,
       automationEnabledAt: null,
       lastBackgroundRunAt: null,
@@ -90,7 +90,7 @@ export function createStores({ storage, logger }: Pick<Services, "storage" | "lo
 
 /** Loads every record, except the log entries that are too old to hold queued work. */
 export async function loadStores(stores: Stores, now: number): Promise<void> {
-  const { database, format, progress } = stores;
+  const { database, format, automationState } = stores;
   await database.loadKeys();
   await format.load();
   const { version } = format.get();
@@ -100,10 +100,10 @@ export async function loadStores(stores: Stores, now: number): Promise<void> {
   if (!database.hasKey(format.key)) await format.update({ version });
 
   await stores.settings.load();
-  await progress.load();
+  await automationState.load();
   await stores.registration.load();
   await stores.lists.load();
   await stores.clearedReplies.load();
   await stores.receivedAlerts.load();
-  await stores.log.loadEntriesSince(Math.min(progress.get().scanStart ?? now, now - DAY_MS));
+  await stores.log.loadEntriesSince(Math.min(automationState.get().scanStart ?? now, now - DAY_MS));
 }

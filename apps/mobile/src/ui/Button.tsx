@@ -43,6 +43,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      ignoresDoubleTap
       onPress={onPress}
     >
       <View style={[styles.surface(background), isCompact && styles.compactSurface]}>

@@ -7,7 +7,7 @@ import { translate } from "@/i18n";
 import { Button, ButtonRow } from "./Button";
 import { Text } from "./Text";
 
-export interface Question {
+export interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;
@@ -16,7 +16,7 @@ export interface Question {
 }
 
 /** Shows a dialog. Resolves with whether the user confirmed. */
-export type AskConfirmation = (question: Question) => Promise<boolean>;
+type AskConfirmation = (confirmation: ConfirmationOptions) => Promise<boolean>;
 
 const ConfirmationContext = createContext<AskConfirmation | null>(null);
 
@@ -27,18 +27,18 @@ export function useConfirmation(): AskConfirmation {
 }
 
 interface DialogProps {
-  question: Question;
-  onAnswer: (isConfirmed: boolean) => void;
+  confirmation: ConfirmationOptions;
+  onResult: (isConfirmed: boolean) => void;
 }
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [openDialog, setOpenDialog] = useState<DialogProps | null>(null);
 
-  const askConfirmation: AskConfirmation = (question) =>
+  const askConfirmation: AskConfirmation = (confirmation) =>
     new Promise((resolve) => {
       setOpenDialog({
-        question,
-        onAnswer: (isConfirmed) => {
+        confirmation,
+        onResult: (isConfirmed) => {
           setOpenDialog(null);
           resolve(isConfirmed);
         },
@@ -53,8 +53,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   );
 }
 
-function Dialog({ question, onAnswer }: DialogProps): ReactElement {
-  const { title, message, confirmLabel, cancelLabel, isDestructive } = question;
+function Dialog({ confirmation, onResult }: DialogProps): ReactElement {
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
   return (
     <Modal
       transparent
@@ -62,7 +62,7 @@ function Dialog({ question, onAnswer }: DialogProps): ReactElement {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}
+      onRequestClose={() => onResult(false)}
     >
       <View style={styles.scrim}>
         <View style={styles.dialog}>
@@ -78,12 +78,12 @@ function Dialog({ question, onAnswer }: DialogProps): ReactElement {
             <Button
               label={cancelLabel ?? translate("common.cancel")}
               variant="neutral"
-              onPress={() => onAnswer(false)}
+              onPress={() => onResult(false)}
             />
             <Button
               label={confirmLabel}
               variant={isDestructive ? "destructive" : "primary"}
-              onPress={() => onAnswer(true)}
+              onPress={() => onResult(true)}
             />
           </ButtonRow>
         </View>

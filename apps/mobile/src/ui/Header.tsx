@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,13 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { translate } from "@/i18n";
 
 import { IconButton } from "./IconButton";
+import { navigateBack } from "./navigateBack";
 import { Text } from "./Text";
-
-/** A screen that a link opened has no history, so it returns to the start screen. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
 
 interface HeaderProps {
   title: string;

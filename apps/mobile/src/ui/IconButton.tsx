@@ -2,20 +2,18 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon, type IconName } from "./Icon";
-import type { ColorName } from "./theme";
 import { Touchable } from "./Touchable";
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  color?: ColorName;
 }
 
-export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} color={color} size={23} />
+      <Icon name={icon} size={23} />
     </Touchable>
   );
 }

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon, type IconName } from "./Icon";
-import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import type { Tone } from "./theme";
+import { IconTile } from "./Tile";
 import { Toggle, type ToggleProps } from "./Toggle";
 import { Touchable } from "./Touchable";
 
@@ -17,6 +17,7 @@ interface RowContent {
 }
 
 interface RowProps extends RowContent {
+  titleLineLimit?: number;
   captionLineLimit?: number;
   /** Shown in place of the icon. */
   leading?: ReactNode;
@@ -27,13 +28,15 @@ interface RowProps extends RowContent {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { title, caption, captionLineLimit, icon, tone } = props;
+  const { title, titleLineLimit, caption, captionLineLimit, icon, tone } = props;
   return (
     <View style={styles.row}>
       {icon === undefined ? props.leading : <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.text}>
-          <Text variant="title">{title}</Text>
+          <Text variant="title" numberOfLines={titleLineLimit}>
+            {title}
+          </Text>
           {caption !== undefined && (
             <Text variant="caption" color="muted" numberOfLines={captionLineLimit}>
               {caption}

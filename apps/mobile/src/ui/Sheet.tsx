@@ -11,7 +11,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { translate } from "@/i18n";
 
-import { navigateBack } from "./Header";
+import { navigateBack } from "./navigateBack";
 import { Text } from "./Text";
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from "./theme";
 
@@ -79,7 +79,7 @@ export function SheetHeader({ leading, title, caption }: SheetHeaderProps): Reac
     <View style={styles.header}>
       {leading}
       <View style={styles.headerText}>
-        <Text variant="heading" role="heading" selectable>
+        <Text variant="heading" role="heading" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption" color="muted" selectable>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { AccessibilityInfo, Keyboard, View } from "react-native";
+import { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { toast, Toaster } from "sonner-native";
@@ -12,8 +13,10 @@ import { Touchable } from "./Touchable";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-/** Keeps toasts above the tab bar, a floating button and a footer's buttons. */
-const BOTTOM_CLEARANCE = 140;
+/** Keeps toasts above the tab bar and a footer's button. */
+const BOTTOM_CLEARANCE = 80;
+const FLOATING_BUTTON_CLEARANCE = 64;
+const ANIMATION = { enter: FadeIn, exit: FadeOut };
 
 interface ToastOptions {
   isError?: boolean;
@@ -36,9 +39,12 @@ export function showToast(text: string, { isError = false, action }: ToastOption
   });
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost({ hasFloatingButton }: { hasFloatingButton: boolean }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Toaster position="bottom-center" offset={bottom + BOTTOM_CLEARANCE} visibleToasts={1} />;
+  const offset = bottom + BOTTOM_CLEARANCE + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  return (
+    <Toaster position="bottom-center" offset={offset} visibleToasts={1} animation={ANIMATION} />
+  );
 }
 
 function Toast({ text, isError, action }: ToastOptions & { text: string }): ReactElement {

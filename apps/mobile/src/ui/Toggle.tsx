@@ -20,7 +20,7 @@ export interface ToggleProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  /** The toggle stands on the brand colour while it is on. */
+  /** The background is the brand colour while the toggle is on. */
   isOnBrand?: boolean;
 }
 

@@ -1,11 +1,12 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { SCREEN_PADDING } from "./theme";
 
 const LIST_STYLE = { flex: 1 };
 
-export interface ListChrome {
+export interface ListLayoutProps {
   header?: ReactElement;
   /** Shown when the list has no items. */
   emptyState: ReactElement | null;
@@ -15,7 +16,7 @@ export interface ListChrome {
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
 }
 
-interface VirtualListProps<Item> extends ListChrome {
+interface VirtualListProps<Item> extends ListLayoutProps {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
 }
@@ -31,26 +32,25 @@ export function VirtualList<Item extends { id: string }>({
   refresh,
 }: VirtualListProps<Item>): ReactElement {
   return (
-    <LegendList
-      testID="virtual-list"
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
-      recycleItems={false}
-      estimatedItemSize={estimatedItemHeight}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      refreshing={refresh?.isRefreshing}
-      onRefresh={refresh?.onRefresh}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      style={LIST_STYLE}
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingLeft: SCREEN_PADDING,
-        paddingRight: SCREEN_PADDING,
-        paddingBottom: SCREEN_PADDING + bottomInset,
-      }}
-    />
+    <View testID="virtual-list" style={LIST_STYLE}>
+      <LegendList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        recycleItems={false}
+        estimatedItemSize={estimatedItemHeight}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        refreshing={refresh?.isRefreshing}
+        onRefresh={refresh?.onRefresh}
+        style={LIST_STYLE}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingLeft: SCREEN_PADDING,
+          paddingRight: SCREEN_PADDING,
+          paddingBottom: SCREEN_PADDING + bottomInset,
+        }}
+      />
+    </View>
   );
 }

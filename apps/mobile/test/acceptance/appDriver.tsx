@@ -1,14 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { ScrollView, View } from "react-native";
 import { toast } from "sonner-native";
 
 import { AppContext } from "@/components/appContext";
 
 import type { TestPhone } from "../testPhone";
 
-const SETTLE_DURATION_MS = 150;
+const SETTLE_DURATION_MS = 250;
 const LIST_HEIGHT = 720;
 const ROW_HEIGHT = 90;
+/** It has no position, so two presses never count as a double tap. */
+const PRESS_EVENT = { nativeEvent: {} };
 
 afterEach(() => {
   toast.dismiss();
@@ -22,8 +25,9 @@ function fireLayout(element: Parameters<typeof fireEvent>[0], height: number) {
 /** A virtualised list renders rows once it has a size, and enables them once they have theirs. */
 function layOutLists() {
   for (const list of screen.queryAllByTestId("virtual-list")) {
-    fireLayout(list, LIST_HEIGHT);
-    const rows = list.findAll((node) => node.type === "View" && node.props.onLayout !== undefined);
+    const scrollView = list.findByType(ScrollView);
+    fireLayout(scrollView, LIST_HEIGHT);
+    const rows = scrollView.findAllByType(View).filter((view) => view.props.onLayout !== undefined);
     for (const row of rows) fireLayout(row, ROW_HEIGHT);
   }
 }
@@ -51,7 +55,7 @@ export async function launchApp(phone: TestPhone, initialUrl = "/") {
 /** Presses the last match, which is the one in a dialog or sheet if there is one. */
 export async function pressControl(name: string | RegExp, role = "button") {
   const control = screen.getAllByRole(role, { name }).at(-1)!;
-  await simulateEvent(() => fireEvent.press(control));
+  await simulateEvent(() => fireEvent.press(control, PRESS_EVENT));
 }
 
 export async function fillField(label: string, text: string) {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { formatPairingCode, parsePairingCode } from "@/domain/pairingCode";
 
@@ -53,7 +53,7 @@ it("says that a phone without a push token gets no notifications", async () => {
   expect(screen.getByText(/can't get notifications/)).toBeOnTheScreen();
 });
 
-it("asks to share the new code after the relay has forgotten the phone", async () => {
+it("asks to share the new code after the relay has deleted the device", async () => {
   phone.pushGateway.relay.registrations.clear();
   await launchApp(phone);
 
@@ -98,10 +98,7 @@ describe("the open app", () => {
   it.each([
     ["a push", () => phone.notifications.pushes.emit()],
     ["a reconnection", () => phone.setAirplaneMode(false)],
-    [
-      "a pull to refresh",
-      () => screen.getByTestId("virtual-list").props.refreshControl.props.onRefresh(),
-    ],
+    ["a pull to refresh", () => fireEvent(screen.getByText("No alerts yet."), "refresh")],
   ])("fetches alerts on %s", async (_description, triggerSync) => {
     queueAlert();
     await simulateEvent(triggerSync);

@@ -13,7 +13,7 @@ beforeEach(async () => {
   phone = await createOwnerPhone();
 });
 
-it("finds nothing wrong with a working phone", async () => {
+it("reports no problem on a working phone", async () => {
   await phone.pairNewAssistant();
   await launchApp(phone, "/settings");
   await pressControl("Health check");
@@ -76,7 +76,7 @@ describe("a test text", () => {
   }
 
   it("goes to the typed number from the chosen SIM", async () => {
-    await pressControl("SIM 2", "radio");
+    await pressControl("SIM 2 · Work", "radio");
     await sendTestText("202-555-0143");
 
     expect(phone.smsSender.sentTexts).toMatchObject([{ number: CALLER, subscriptionId: 7 }]);

@@ -50,6 +50,13 @@ it("accepts a number pasted with narrow no-break spaces", async () => {
   expect(getListEntries()).toMatchObject([{ number: "+33612345678", list: "private" }]);
 });
 
+it("names a typed number that belongs to a contact", async () => {
+  phone.contacts.savedContacts = [buildContact("Maya Okafor", CALLER)];
+  await addTypedNumber("Whitelist", "202 555 0143");
+
+  expect(screen.getByText("Maya Okafor")).toBeOnTheScreen();
+});
+
 it("blocks a short code from its log entry", async () => {
   await phone.missCall("72345");
   await launchApp(phone);
@@ -69,9 +76,13 @@ describe("a private number", () => {
     expect(screen.getByText("Already in Private")).toBeOnTheScreen();
   });
 
-  it("moves to the whitelist after a warning that it will be shared", async () => {
+  it("gets a warning that a move to the whitelist shares it", async () => {
     await addTypedNumber("Whitelist", "202 555 0143");
     expect(screen.getByText(/will be shared with your assistant/)).toBeOnTheScreen();
+  });
+
+  it("moves to the whitelist when the move is confirmed", async () => {
+    await addTypedNumber("Whitelist", "202 555 0143");
     await pressControl("Move");
 
     expect(getListEntries()).toMatchObject([{ list: "whitelist" }]);
@@ -92,7 +103,7 @@ describe("a private number", () => {
       }),
     );
 
-    expect(screen.getByText("No private numbers")).toBeOnTheScreen();
+    expect(screen.getByText("Nobody on your Private list")).toBeOnTheScreen();
   });
 
   it("is restored by Undo", async () => {

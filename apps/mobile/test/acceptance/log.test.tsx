@@ -32,9 +32,17 @@ describe("a log with a sent and a failed text", () => {
   });
 
   it("filters by status", async () => {
-    await pressControl("Failed 1", "radio");
+    await pressControl("Failed (1)", "radio");
 
     expect(screen.getByTestId("log-row")).toHaveTextContent(/\(202\) 555-0143/);
+  });
+
+  it("drops its filter when See all opens it", async () => {
+    await pressControl("Skipped", "radio");
+    await pressControl("Home", "tab");
+    await pressControl("See all");
+
+    expect(getLogRows()).toHaveLength(2);
   });
 
   it("searches by name", async () => {
@@ -84,7 +92,7 @@ describe("a log with a sent and a failed text", () => {
 });
 
 it("follows the phone's 24-hour setting", async () => {
-  phone.device.is24HourClock = true;
+  phone.device.hourCycle = 24;
   await phone.advanceTime(6 * HOUR_MS);
   await phone.missCall(CALLER);
   await launchApp(phone, "/log");

@@ -40,7 +40,7 @@ it("counts characters and segments during typing", async () => {
 it("names the character that makes a message cost more than 3 SMS", async () => {
   await fillField(UNKNOWN_FIELD, `${"a".repeat(210)}🙂`);
 
-  expect(screen.getByText(/4 SMS.*“🙂” is a special character/)).toBeOnTheScreen();
+  expect(screen.getByText(/special character 🙂 makes this 4 SMS/)).toBeOnTheScreen();
 });
 
 it("inserts the name placeholder at the cursor", async () => {
@@ -53,13 +53,20 @@ it("inserts the name placeholder at the cursor", async () => {
   expect(screen.getByText("Hi Maya!")).toBeOnTheScreen();
 });
 
-it("shows a failed save and keeps the edit", async () => {
-  phone.storage.failsWrites = true;
-  await fillField(UNKNOWN_FIELD, "Back soon");
-  await pressControl("Save");
+describe("a failed save", () => {
+  beforeEach(async () => {
+    phone.storage.failsWrites = true;
+    await fillField(UNKNOWN_FIELD, "Back soon");
+    await pressControl("Save");
+  });
 
-  expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(UNKNOWN_FIELD)).toHaveDisplayValue("Back soon");
+  it("is shown", () => {
+    expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
+  });
+
+  it("keeps the edit", () => {
+    expect(screen.getByLabelText(UNKNOWN_FIELD)).toHaveDisplayValue("Back soon");
+  });
 });
 
 describe("leaving with an unsaved edit", () => {

@@ -34,12 +34,18 @@ describe("a fresh install", () => {
     expect(phone.getTextedNumbers()).toEqual([CALLER]);
   });
 
-  it("explains and opens App info for a permission that Android will not ask for", async () => {
+  it("explains the App info steps for a permission that Android will not ask for", async () => {
+    phone.permissions.requestResult = "blocked";
+    await pressControl("Grant Send SMS");
+
+    expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();
+  });
+
+  it("opens App info for a permission that Android will not ask for", async () => {
     phone.permissions.requestResult = "blocked";
     await pressControl("Grant Send SMS");
     await pressControl("Open settings");
 
-    expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();
     expect(phone.device.openedSettingsPages).toEqual(["appInfo"]);
   });
 });

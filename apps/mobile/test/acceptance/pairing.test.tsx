@@ -57,6 +57,16 @@ describe("the pairing form", () => {
     expect(getPairedToken()).toBeNull();
   });
 
+  it("saves no pairing when it is discarded during the test alert", async () => {
+    owner.pushGateway.delayMs = 5000;
+    await submitTypedCode();
+    await pressControl("Back");
+    await pressControl("Discard");
+    await simulateEvent(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(getPairedToken()).toBeNull();
+  });
+
   it("is only filled in by a link", async () => {
     await launchApp(owner, `/pairing?code=${code}`);
 
@@ -111,6 +121,16 @@ describe("a paired owner", () => {
 
     expect(getLogRows()[0]).toHaveTextContent(/Sent.*Private.*Alert withheld/);
     expect(await assistant.fetchAlertedNumbers()).toEqual([]);
+  });
+
+  it("renames the assistant offline", async () => {
+    owner.setAirplaneMode(true);
+    await launchApp(owner, "/pairing");
+    await pressControl("Change code or names");
+    await fillField("Assistant's name", "Reception");
+    await pressControl("Save");
+
+    expect(screen.getByText("Reception")).toBeOnTheScreen();
   });
 
   it("stops alerting after Unpair", async () => {

@@ -23,7 +23,7 @@ it("gives one text, entry and alert for two triggers 40 ms apart", async () => {
   const assistant = await phone.pairNewAssistant();
   await showLog();
   await simulateEvent(() => {
-    phone.smsSender.resultGate = new Promise((resolve) => setTimeout(resolve, 100));
+    phone.smsSender.resultPromise = new Promise((resolve) => setTimeout(resolve, 100));
     void phone.missCall(CALLER);
     setTimeout(() => void phone.scheduler.runTask(), 40);
   });
@@ -71,7 +71,7 @@ it("runs a retry once after a reboot, with the app closed", async () => {
   expect(getLogRows()[0]).toHaveTextContent(/Sent/);
 });
 
-it("texts only the waiting caller who rang out during another call", async () => {
+it("texts only the caller who was missed during another call", async () => {
   await phone.advanceTime(MINUTE_MS);
   await phone.missCall(OTHER_CALLER);
   await phone.endCall({ number: CALLER, type: 1, startedAt: START_TIME });

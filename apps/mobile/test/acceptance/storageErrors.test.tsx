@@ -43,5 +43,5 @@ it("reports on Home that a missed call could not be stored", async () => {
   phone.storage.failsWrites = true;
   await simulateEvent(() => phone.missCall(CALLER));
 
-  expect(screen.getByText(/couldn't finish its last check/)).toBeOnTheScreen();
+  expect(screen.getByText(/couldn't check for missed calls/)).toBeOnTheScreen();
 });

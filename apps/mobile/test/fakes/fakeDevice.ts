@@ -22,7 +22,7 @@ export const WORK_SIM: SimCard = {
 export class FakeDevice implements Device {
   supportsOwnerMode = true;
   localeRegion: string | null = "US";
-  is24HourClock = false;
+  hourCycle: 12 | 24 = 12;
   appearance: Appearance = "system";
   simCards: SimCard[] = [PERSONAL_SIM];
   powerStatus: PowerStatus = { batteryUse: "unrestricted", canHibernate: false };
@@ -33,7 +33,7 @@ export class FakeDevice implements Device {
   }
 
   uses24HourClock(): boolean {
-    return this.is24HourClock;
+    return this.hourCycle === 24;
   }
 
   setAppearance(appearance: Appearance): void {

@@ -24,6 +24,10 @@ export class FakeNotifications implements Notifications {
     this.shown.push(notification);
   }
 
+  async dismissNotification(id: string): Promise<void> {
+    this.shown = this.shown.filter((notification) => notification.id !== id);
+  }
+
   async dismissAllNotifications(): Promise<void> {
     this.shown = [];
   }

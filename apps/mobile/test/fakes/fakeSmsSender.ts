@@ -12,14 +12,14 @@ export class FakeSmsSender implements SmsSender {
   sentTexts: FakeSms[] = [];
   errorCode: RadioErrorCode | null = null;
   /** The radio reports its result when this resolves. */
-  resultGate: Promise<void> = Promise.resolve();
+  resultPromise: Promise<void> = Promise.resolve();
 
   async send(number: string, text: string, subscriptionId: number): Promise<"sent"> {
     const sms = { number, text, subscriptionId };
     const { errorCode } = this;
     this.attempts.push(sms);
     if (errorCode === null) this.sentTexts.push(sms);
-    await this.resultGate;
+    await this.resultPromise;
     if (errorCode !== null) throw new SmsSendError(errorCode);
     return "sent";
   }

@@ -64,11 +64,11 @@ describe("an unreadable list record", () => {
     expect(phone.storage.items.get(key)).toBe("{");
   });
 
-  it("holds back only its own number's text, since that number may be blocked", () => {
+  it("cancels only its own number's text, since that number may be blocked", () => {
     expect(phone.getTextedNumbers()).toEqual([OTHER_CALLER]);
   });
 
-  it("holds back only its own number's alert, since that number may be private", async () => {
+  it("cancels only its own number's alert, since that number may be private", async () => {
     expect(await assistant.fetchAlertedNumbers()).toEqual([OTHER_CALLER]);
   });
 });

@@ -3,7 +3,7 @@ import type { ReceivedAlert } from "@/domain/alert";
 import type { App } from "../app";
 import { requestRun } from "../processPendingWork";
 
-/** Forgets the code. Every run then requests a new one until it has one, which revokes this one. */
+/** Deletes the code. Every run then requests a new one until it has one, which revokes this one. */
 export async function renewPairingCode(app: App): Promise<void> {
   await app.stores.registration.update({ pairingCode: null, isCodeReplaced: false });
   app.runtime.relayStatus.set("connecting");

@@ -6,6 +6,7 @@ import { toTimestamp } from "@/domain/time";
 import { getOwnerRules, type App } from "../app";
 import { prepareCancellations } from "../cancelQueuedWork";
 import { trackOwnerRequest, type RelayOutcome } from "../ownerRequest";
+import { dismissProblem } from "../problemNotifications";
 import { requestRun } from "../processPendingWork";
 import { updateSettings } from "./settingsActions";
 
@@ -30,13 +31,18 @@ export function sendTestAlert(app: App, token: string, ownerLabel: string): Prom
   return trackOwnerRequest(app, token, request);
 }
 
-/** Sends a test alert, and stores `pairing` only if the relay accepts it. */
-export async function pairAssistant(app: App, pairing: Pairing): Promise<RelayOutcome> {
+/** Sends a test alert, and stores `pairing` if the relay accepts it before `signal` aborts. */
+export async function pairAssistant(
+  app: App,
+  pairing: Pairing,
+  signal?: AbortSignal,
+): Promise<RelayOutcome> {
   const { database, settings } = app.stores;
   const outcome = await sendTestAlert(app, pairing.assistantToken, pairing.ownerLabel);
   if (outcome !== "accepted") return outcome;
 
   await database.commitWrites(() => {
+    if (signal?.aborted) return [];
     const update = settings.prepareUpdate({ ...pairing, isPairingBroken: false });
     if (settings.get().assistantToken === pairing.assistantToken) return [update];
     // Alerts that were queued for an earlier assistant never go to this one.
@@ -47,6 +53,7 @@ export async function pairAssistant(app: App, pairing: Pairing): Promise<RelayOu
     ];
   });
   requestRun(app);
+  await dismissProblem(app, "pairingBroken");
   return outcome;
 }
 

@@ -24,6 +24,7 @@ describe.each([
     phone.smsSender.errorCode = "no_service";
     await phone.missCall(CALLER);
     phone.smsSender.errorCode = null;
+    await phone.externalApps.shareCsvFile("log.csv", CALLER);
     await eraseData(phone.app);
     await waitForRuns();
   });
@@ -42,6 +43,10 @@ describe.each([
 
   it("is not woken by calls", () => {
     expect(phone.callEvents.isMonitoring).toBe(false);
+  });
+
+  it("has no exported log", () => {
+    expect(phone.externalApps.sharedFile).toBeNull();
   });
 
   it("stores no phone number", () => {

@@ -7,7 +7,7 @@ import { updateSettings } from "./settingsActions";
 /** Erases the user's data. The run that follows clears native state and the relay's registration. */
 export async function resetData(app: App): Promise<void> {
   const { database, format, registration, settings } = app.stores;
-  if (settings.get().mode === "assistant") {
+  if (settings.get().mode === "assistant" || registration.get().pairingCode !== null) {
     await registration.update({
       pairingCode: null,
       isCodeReplaced: false,
@@ -31,7 +31,10 @@ export async function switchMode(app: App, mode: Mode): Promise<void> {
 }
 
 export async function removeUnreadableRecords(app: App): Promise<void> {
-  const { database } = app.stores;
+  const { database, registration } = app.stores;
+  if (database.getUnreadableKeys().includes(registration.key)) {
+    await registration.update({ isCodeReplaced: true });
+  }
   await database.removeKeys(() => database.getUnreadableKeys());
   requestRun(app);
 }

@@ -1,6 +1,5 @@
 import type { PermissionName } from "@/domain/permissions";
 import type { Settings } from "@/domain/settings";
-import type { PermissionResult } from "@/services/permissions";
 
 import { getOwnerRules, type App } from "../app";
 import { prepareCancellations } from "../cancelQueuedWork";
@@ -8,16 +7,20 @@ import { getMissingPermission, refreshDeviceState } from "../deviceState";
 import { prepareScanBaseline } from "../processMissedCalls";
 import { requestRun } from "../processPendingWork";
 
-/** Stores `changes`, and cancels the queued work that they disallow, in one transaction. */
-export async function updateSettings(app: App, changes: Partial<Settings>): Promise<void> {
-  const { database, settings } = app.stores;
-  await database.commitWrites(() => [
-    settings.prepareUpdate(changes),
-    prepareCancellations(app, {
-      ...getOwnerRules(app),
-      settings: { ...settings.get(), ...changes },
-    }),
-  ]);
+/** A change that depends on the current value is a function, so that two quick ones both apply. */
+export type SettingsUpdate = Partial<Settings> | ((settings: Settings) => Partial<Settings>);
+
+/** Stores `update`, and cancels the queued work that it disallows, in one transaction. */
+export async function updateSettings(app: App, update: SettingsUpdate): Promise<void> {
+  await app.stores.database.commitWrites(() => {
+    const rules = getOwnerRules(app);
+    const changes = typeof update === "function" ? update(rules.settings) : update;
+    const settings = { ...rules.settings, ...changes };
+    return [
+      app.stores.settings.prepareUpdate(settings),
+      prepareCancellations(app, { ...rules, settings }),
+    ];
+  });
   requestRun(app);
 }
 
@@ -38,11 +41,4 @@ export async function enableAutomation(app: App): Promise<PermissionName | null>
   });
   requestRun(app);
   return null;
-}
-
-export async function requestPermission(app: App, name: PermissionName): Promise<PermissionResult> {
-  const result = await app.services.permissions.requestPermission(name);
-  await refreshDeviceState(app);
-  requestRun(app);
-  return result;
 }

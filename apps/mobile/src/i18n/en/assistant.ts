@@ -23,7 +23,7 @@ export const assistant = {
     dismiss: "Got it",
   },
   empty: "No alerts yet.",
-  emptyDescription: "Their missed calls will show up here.",
+  emptyDescription: "Once someone pairs with you, their missed calls show up here.",
   forOwner: "For %{owner}",
   fromOwner: "From %{owner}",
   calledOwner: "Called %{owner} %{dateTime}",
@@ -31,10 +31,11 @@ export const assistant = {
   testSentBy: "Sent by %{owner} %{dateTime}",
   testAlertNote: "It works. You'll hear about the missed calls that %{owner} shares.",
   unread: "New",
+  open: "Waiting",
   handled: "Handled",
   markHandled: "Mark as handled",
   handledNotes: {
-    reported: "Handled. %{owner} can see that.",
+    reported: "%{owner} will see this as handled.",
     unreported: "Handled. %{owner} will see that once Ringback connects.",
   },
   loadingAlert: "Getting this alert…",
@@ -43,7 +44,8 @@ export const assistant = {
   newCode: {
     action: "New code",
     title: "Get a new code?",
-    message: "Your current code stops working. Everyone you cover will have to pair again.",
+    message:
+      "Your current code stops working as soon as the new one appears. Everyone you cover will have to pair again.",
     confirm: "Get new code",
   },
 };

@@ -2,7 +2,6 @@ export const callbacks = {
   title: "To call back",
   description: "Missed callers from the last 7 days. They leave this list once you've spoken.",
   callCount: { one: "1 call", other: "%{count} calls" },
-  done: "Done",
   doneWith: "Done with %{caller}",
   markedDone: "%{caller} marked as done",
   empty: "All caught up",

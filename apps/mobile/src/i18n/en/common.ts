@@ -6,6 +6,8 @@ export const common = {
   delete: "Delete",
   deleteItem: "Delete %{item}",
   undo: "Undo",
+  save: "Save",
+  done: "Done",
   retry: "Retry",
   sending: "Sending…",
   fix: "Fix",
@@ -36,7 +38,7 @@ export const common = {
     textCaller: "Text %{caller}",
     premiumTitle: "This number may cost extra",
     premiumMessage:
-      "%{number} is a premium-rate or satellite number. Scammers ring once from these, hoping you'll get back to them.",
+      "%{number} isn't an ordinary phone number. Scammers ring from costly numbers, hoping you'll get back to them.",
     callAnyway: "Call anyway",
     textAnyway: "Text anyway",
   },
@@ -46,7 +48,7 @@ export const common = {
     errors: {
       empty: "Enter a phone number",
       has_letters: "Use digits instead of letters",
-      too_short: "That number is too short. Include the area code.",
+      too_short: "That number is too short. Include the area code and every digit.",
       too_long: "That's too many digits. Enter one number, starting with + if it's from abroad.",
       invalid: "That doesn't look like a phone number. Check the country and area code.",
     },

@@ -4,7 +4,7 @@ export const doNotDisturb = {
   onWithPrivateDescription: "Only your whitelist and private numbers ring.",
   offDescription: "Switch on to silence everyone but your whitelist.",
   needsRole: "Ringback must be your call-screening app to silence calls.",
-  needsContacts: "Android needs it to silence callers who are in your contacts.",
+  needsContacts: "Android needs contacts access to silence saved callers.",
   outcomes: "What happens to a call",
   listed: "On your whitelist",
   listedCaption: "Rings as usual",
@@ -17,6 +17,8 @@ export const doNotDisturb = {
   emergency: "After your emergency call, everyone rings until %{time}.",
   emergencyUndetectable:
     "Allow Phone state and Call log, so that emergency services can always call you back.",
+  noDndAccess:
+    "Without Do Not Disturb access, Ringback can't warn you if your phone mutes your whitelist.",
   systemFilter: {
     contacts:
       "Your phone's own Do Not Disturb mutes whitelisted callers who aren't in your contacts.",
@@ -25,5 +27,5 @@ export const doNotDisturb = {
     nobody: "Your phone's own Do Not Disturb mutes every call, even from your whitelist.",
   },
   footnote:
-    "On some phones, callers who hide their number still ring. For 2 hours after you call an emergency number, everyone does. Android allows one call-screening app, so Ringback replaces any spam blocker.",
+    "On some phones, callers who hide their number still ring. For 2 hours after you call an emergency number, every call rings. Android allows one call-screening app, so Ringback replaces any spam blocker.",
 };

@@ -8,7 +8,7 @@ export const errors = {
     unreadable: {
       title: "Some saved settings are damaged",
       description:
-        "No texts or alerts go out for now. You can reset those settings and keep your log and lists.",
+        "No texts or alerts go out for now. You can reset those settings and keep your log and lists. Then check your phone's recent calls.",
     },
     newer_format: {
       title: "Update Ringback",
@@ -25,7 +25,7 @@ export const errors = {
     description: "It may be incomplete, or meant for a newer version of Ringback.",
     action: "Go to Ringback",
   },
-  runFailed: "Ringback couldn't finish its last check. Make sure your phone has free space.",
+  runFailed: "Ringback couldn't check for missed calls. Make sure your phone has free space.",
   unreadableRecords: {
     notice: {
       one: "1 saved item is damaged and can't be shown.",

@@ -15,6 +15,7 @@ export const health = {
   alertsSection: "Assistant",
   risks: {
     no_sim: "There's no active SIM, so texts can't be sent.",
+    sims_disabled: "Replies are off for every SIM, so nobody gets a text.",
     battery_restricted: "Battery use is restricted, so replies stop while Ringback is closed.",
     not_running: "Ringback hasn't run in the background for over a day.",
     battery_optimized: "To save battery, Android may stop replies after a few days.",

@@ -22,6 +22,7 @@ export const home = {
   noTextsToday: "None yet",
   oldestCallback: "Oldest from %{time}",
   noCallbacks: "All caught up",
+  noRecentCallbacks: "None today",
   recent: "Recent",
   seeAll: "See all",
   chart: {

@@ -3,6 +3,11 @@ export const lists = {
   shortcut: "Number lists",
   shortcutCaption: "Whitelist, private and blocked",
   names: { whitelist: "Whitelist", private: "Private", blocked: "Blocked" },
+  memberships: {
+    whitelist: "On whitelist",
+    private: "On Private list",
+    blocked: "On Blocked list",
+  },
   descriptions: {
     whitelist: "These numbers still ring while Do Not Disturb is on.",
     private: "These callers are texted and logged, but never shared with your assistant.",
@@ -15,7 +20,7 @@ export const lists = {
   },
   emptyTitles: {
     whitelist: "Nobody on your whitelist",
-    private: "No private numbers",
+    private: "Nobody on your Private list",
     blocked: "No blocked numbers",
   },
   emptyDescriptions: {
@@ -44,7 +49,7 @@ export const lists = {
     title: "Move to %{list}?",
     current: "%{caller} is in %{list}.",
     leaving: {
-      whitelist: "They'll no longer be on your whitelist for Do Not Disturb.",
+      whitelist: "Do Not Disturb will be able to silence them.",
       private: "Their calls will be shared with your assistant from now on.",
       blocked: "Their calls will be texted and logged again.",
     },

@@ -21,17 +21,18 @@ export const messages = {
   preview: "Preview",
   previewName: "Maya",
   longMessage: "This goes out as %{count} SMS, and your carrier may charge for each.",
-  costlyCharacter: "“%{character}” is a special character, so less fits in each SMS.",
-  costlyInvisibleCharacter:
+  nonGsmCharacter:
+    "The special character %{character} makes this %{count} SMS. Replace it to send fewer.",
+  invisibleNonGsmCharacter:
     "A pasted special space or hidden character means less fits in each SMS.",
   errors: {
     empty: "Message can't be empty",
     too_long: "Message can't be longer than %{maxLength} characters",
     name_not_allowed: "Remove {name}. Unknown numbers have no name.",
+    unknown_placeholder:
+      "Remove the brackets. Only {name} can be filled in, and only for contacts.",
     only_name: "Add some words. Without a name, this message would be empty.",
   },
   footnote: "Texts go out from your number, at your usual rates.",
-  save: "Save",
   saved: { one: "Message saved", other: "Messages saved" },
-  notSaved: "Nothing was saved. Fix the marked message first.",
 };

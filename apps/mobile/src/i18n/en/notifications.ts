@@ -16,7 +16,7 @@ export const notifications = {
     body: "Their code has changed. Ask for the new one and pair again.",
   },
   runFailed: {
-    title: "Ringback needs your attention",
-    body: "It couldn't finish checking for missed calls. Tap to try again.",
+    title: "Ringback couldn't check for missed calls",
+    body: "Callers may be going unanswered. Tap to try again.",
   },
 };

@@ -2,7 +2,8 @@ export const pairing = {
   title: "Assistant",
   notPaired: "Not paired",
   formTitle: "Pair with your assistant",
-  formHint: "They install Ringback, choose “I'm the assistant” and share their code.",
+  formHint:
+    "Ask your assistant to install Ringback, choose “I'm the assistant” and share their code.",
   replaces: "Pairing again replaces your pairing with %{assistant}.",
   code: "Pairing code",
   codePlaceholder: "XXXX-XXXX-XXXX-XXXX",
@@ -15,13 +16,14 @@ export const pairing = {
   errors: {
     empty: "Enter the code from your assistant's phone",
     wrong_length: "A code has 16 letters and digits",
-    invalid_character: "That code has a character that codes never use. Check it again.",
+    invalid_character: "That code has a typo. Check it against your assistant's phone.",
     not_recognised: "Code not recognised",
     nothingToPaste: "There's no pairing code on your clipboard",
     assistantLabel: "Enter a name for your assistant",
     ownerLabel: "Enter your name",
   },
   unavailable: "Couldn't send the test alert. Check that you're online, then try again.",
+  noContacts: "Contacts access is off, so every caller counts as unknown.",
   scopeTitle: "Alert them about",
   scopes: { known: "Known", unknown: "Unknown", all: "All", off: "Off" },
   scopeDescriptions: {

@@ -6,13 +6,13 @@ export const permissions = {
   missing: "Missing",
   missingNamed: "Missing permission: %{permission}",
   grantNamed: "Grant %{permission}",
-  grantFirst: "Allow “%{permission}” first.",
+  grantFirst: "Grant “%{permission}” first.",
   summary: "%{grantedCount} of %{totalCount} granted",
   continue: "Continue",
   footnote:
     "Your contacts and call history stay on this phone. Only the alerts you choose are sent to your assistant.",
   blockedSteps:
-    "Android won't ask for this. In App info, tap Permissions and allow it. If it's greyed out, first choose “Allow restricted settings” from the menu at the top.",
+    "Android won't ask for this. Open settings, tap Permissions in App info and allow it. If it's greyed out, first choose “Allow restricted settings” from the menu at the top.",
   blockedRoleSteps:
     "Android won't ask for this. In Default apps, choose Ringback as your “Caller ID & spam app”.",
   names: {
@@ -26,7 +26,7 @@ export const permissions = {
   },
   purposes: {
     phoneState: "Notices when a call ends",
-    callLog: "Confirms that it was missed",
+    callLog: "Sees who called",
     sendSms: "Sends your reply",
     contacts: "Greets callers by name",
     notifications: "Tells you if a text fails",
@@ -38,8 +38,8 @@ export const permissions = {
     callLog: "Can't see who called",
     sendSms: "Replies can't be sent",
     contacts: "Every caller is unknown",
-    notifications: "No word if a text fails",
+    notifications: "No warning if a text fails",
     callScreening: "Calls can't be silenced",
-    dndAccess: "Can't spot conflicts",
+    dndAccess: "No warning if calls are muted",
   },
 };

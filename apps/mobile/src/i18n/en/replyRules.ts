@@ -9,6 +9,7 @@ export const replyRules = {
   endsOn: "Ends on %{day}",
   startMinute: "%{day} starts at %{time}",
   endMinute: "%{day} ends at %{time}",
+  copyMonday: "Use Monday's times every day",
   afterHoursSection: "After hours",
   afterHours: "Reply after hours",
   afterHoursOn: "Callers get your after-hours message",

@@ -8,7 +8,7 @@ export const settings = {
   dataSection: "Your data",
   erasedData: {
     owner:
-      "Replies and Do Not Disturb stop. Your messages, lists, log and pairing are erased from this phone.",
+      "Replies and Do Not Disturb stop. Your reply texts, lists, log and pairing are erased from this phone.",
     assistant:
       "Your alerts are erased, and your pairing code stops working for everyone you cover.",
   },
@@ -38,18 +38,19 @@ export const settings = {
       "Contacts, call history, lists and the log stay here. There's no account and no tracking.",
     shared: "Shared with an assistant",
     sharedCaption:
-      "An alert holds the caller's number and name, the time and the owner's name. It passes through our server and the notification services of Expo and Google or Apple.",
+      "An alert holds the caller's number and name, the time and who they called. It passes through our server and the notification services of Expo and Google or Apple.",
     erased: "Erased from our server",
     erasedCaption:
       "Numbers and names go as soon as the assistant's phone has them, or after 30 days.",
     limits: "Limits",
-    flooding: "No floods",
-    floodingCaption: "One text per caller every 10 minutes, and 30 automatic texts an hour.",
+    flooding: "Text limits",
+    floodingCaption:
+      "Repeat calls within %{windowMinutes} minutes get one text. At most %{textsPerHour} automatic texts go out an hour.",
     costs: "No costly numbers",
     costsCaption: "Short codes, premium-rate and satellite numbers are never texted.",
-    late: "No late apologies",
+    late: "Calls noticed late",
     lateCaption: "A call noticed over an hour late is logged, and you decide whether to text.",
-    history: "5,000 calls",
+    history: "Keeps the last %{entryCount} calls",
     historyCaption: "Older calls and alerts make room for new ones.",
   },
 };

@@ -1,7 +1,7 @@
 export const statuses = {
   textBadges: {
     sent: "Sent",
-    pending: "Sending",
+    pending: "Pending",
     failed: "Failed",
     repeat: "Repeat call",
     skipped: "Skipped",
@@ -19,13 +19,13 @@ export const statuses = {
   nextAttempt: "next try at %{time}",
   skipReasons: {
     skipped_no_number: "No number to text",
-    skipped_unsafe_number: "Short code, or a number that may cost extra",
-    skipped_duplicate: "Called again within 10 minutes",
+    skipped_unsafe_number: "Service number, or one that may cost extra",
+    skipped_duplicate: "Covered by their earlier call's text",
     skipped_sim: "Replies are off for the SIM they called",
     skipped_foreign: "Unknown number from abroad",
     skipped_after_hours: "Called outside your reply hours",
     skipped_expired: "Noticed over an hour after the call",
-    skipped_rate_limit: "Reached the limit of 30 texts an hour",
+    skipped_rate_limit: "Reached the hourly limit on texts",
   },
   smsErrors: {
     generic_failure: "Your carrier didn't accept it",
@@ -41,12 +41,13 @@ export const statuses = {
     number_blocked: "Cancelled when you blocked this number",
     list_unreadable: "Held back, as this number's list entry is damaged",
     call_returned: "Cancelled, as you've spoken since",
+    expired: "Cancelled after waiting over a day",
     sim_disabled: "Cancelled when you switched replies off for this SIM",
   },
   alertTitles: {
     pending: "Alert pending",
-    sent: "Assistant alerted",
-    received: "Received",
+    sent: "Alert sent",
+    received: "Received by %{assistant}",
     handled: "Handled by %{assistant}",
     failed: "Alert failed",
     withheld_private: "Alert withheld",
@@ -54,9 +55,9 @@ export const statuses = {
   alertCaptions: {
     pending: "Goes to %{assistant} when you're back online",
     sent: "Sent to %{assistant}",
-    received: "Reached %{assistant} %{dateTime}",
+    received: "Reached their phone %{dateTime}",
     handled: "Marked as handled %{dateTime}",
     failed: "It didn't reach %{assistant}",
-    withheld_private: "Private numbers are never shared",
+    withheld_private: "Your Private list is never shared",
   },
 };

@@ -7,7 +7,7 @@ import {
   useApp,
   useAppValue,
   useHomeRegion,
-  useIs24HourClock,
+  use24HourClock,
   useNow,
 } from "@/components/appContext";
 import { useAction } from "@/components/useAction";
@@ -50,7 +50,7 @@ function MissingAlert(): ReactElement {
 function AlertContent({ alert }: { alert: ReceivedAlert }): ReactElement {
   const { id, name, number, ownerLabel: owner, isTest, isRead } = alert;
   const homeRegion = useHomeRegion();
-  const dateTime = formatDateTime(alert.callAt, useNow(), useIs24HourClock());
+  const dateTime = formatDateTime(alert.callAt, useNow(), use24HourClock());
   const runAction = useAction();
 
   const markRead = useEffectEvent(() => runAction((app) => markAlertRead(app, id)));

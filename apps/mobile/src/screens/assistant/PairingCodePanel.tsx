@@ -49,7 +49,7 @@ function PairingCode({ code }: { code: string }): ReactElement {
   const shareCode = useShareCode(code);
   const runAction = useAction();
   const runConfirmedAction = useConfirmedAction();
-  const renewalQuestion = {
+  const renewalConfirmation = {
     title: translate("assistant.newCode.title"),
     message: translate("assistant.newCode.message"),
     confirmLabel: translate("assistant.newCode.confirm"),
@@ -66,7 +66,7 @@ function PairingCode({ code }: { code: string }): ReactElement {
         title={translate("assistant.codeTitle")}
         action={{
           label: translate("assistant.newCode.action"),
-          onPress: () => runConfirmedAction(renewalQuestion, renewPairingCode),
+          onPress: () => runConfirmedAction(renewalConfirmation, renewPairingCode),
         }}
       >
         <View

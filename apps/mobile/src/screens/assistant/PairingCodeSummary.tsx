@@ -8,8 +8,8 @@ import { formatPairingCode } from "@/domain/pairingCode";
 import { translate } from "@/i18n";
 import { Button } from "@/ui/Button";
 import { RowGroup } from "@/ui/Card";
-import { IconTile } from "@/ui/IconTile";
 import { Text } from "@/ui/Text";
+import { IconTile } from "@/ui/Tile";
 import { Touchable } from "@/ui/Touchable";
 
 import { useShareCode } from "./useShareCode";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { useAppValue, useSettings } from "@/components/appContext";
-import { useSaveSettings } from "@/components/useAction";
 import { useGrantPermission } from "@/components/useGrantPermission";
+import { useSaveSettings } from "@/components/useSaveSettings";
 import { findMissingDndPermission } from "@/domain/permissions";
 import type { Settings } from "@/domain/settings";
 import { translate } from "@/i18n";

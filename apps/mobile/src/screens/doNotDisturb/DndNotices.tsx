@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useAppValue, useIs24HourClock, useNow } from "@/components/appContext";
-import { useOpenSystemSettings } from "@/components/useAction";
+import { useAppValue, use24HourClock, useNow } from "@/components/appContext";
+import { useGrantPermission } from "@/components/useGrantPermission";
+import { useOpenSystemSettings } from "@/components/useOpenSystemSettings";
 import { findMissingDndPermission } from "@/domain/permissions";
 import { getAllowedNumbers } from "@/domain/screening";
 import { translate } from "@/i18n";
@@ -17,7 +18,8 @@ export function DndNotices(): ReactElement | null {
     ({ stores }) => getAllowedNumbers(stores.settings.get(), stores.lists.getAll()).length,
   );
   const now = useNow();
-  const is24HourClock = useIs24HourClock();
+  const uses24HourClock = use24HourClock();
+  const grantPermission = useGrantPermission();
   const openSystemSettings = useOpenSystemSettings();
   if (findMissingDndPermission(granted) !== null) return null;
   // Android may keep an emergency call from the screening service, but not from these two.
@@ -32,7 +34,7 @@ export function DndNotices(): ReactElement | null {
           tone="accent"
           icon="medkit-outline"
           text={translate("doNotDisturb.emergency", {
-            time: formatTime(suspendedUntil, is24HourClock),
+            time: formatTime(suspendedUntil, uses24HourClock),
           })}
         />
       )}
@@ -55,6 +57,14 @@ export function DndNotices(): ReactElement | null {
             onPress: () =>
               router.navigate({ pathname: "/add-number", params: { list: "whitelist" } }),
           }}
+        />
+      )}
+      {!granted.includes("dndAccess") && (
+        <Notice
+          tone="muted"
+          icon="moon-outline"
+          text={translate("doNotDisturb.noDndAccess")}
+          action={{ label: translate("common.grant"), onPress: () => grantPermission("dndAccess") }}
         />
       )}
       {systemCallFilter !== "everyone" && (

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { getMissingPermission } from "@/automation/deviceState";
+import { isAutomationActive } from "@/automation/deviceState";
 import { useAppValue, useSettings } from "@/components/appContext";
 import { LIST_ICONS } from "@/components/listIcons";
-import { useSaveSettings } from "@/components/useAction";
+import { useSaveSettings } from "@/components/useSaveSettings";
 import { translate } from "@/i18n";
 import { RowGroup } from "@/ui/Card";
 import { BackHeader } from "@/ui/Header";
@@ -16,13 +16,12 @@ import { DndCard } from "./DndCard";
 import { DndNotices } from "./DndNotices";
 
 export function DoNotDisturbScreen(): ReactElement {
-  const { automationOn, dndOn, privateNumbersRing } = useSettings();
-  const missingPermission = useAppValue(getMissingPermission);
+  const { dndOn, privateNumbersRing } = useSettings();
+  const areCallersTexted = useAppValue(isAutomationActive);
   const whitelistCount = useAppValue(
     ({ stores }) => stores.lists.getAll().filter((entry) => entry.list === "whitelist").length,
   );
   const saveSettings = useSaveSettings();
-  const isAutomationActive = automationOn && missingPermission === null;
 
   return (
     <Screen header={<BackHeader title={translate("doNotDisturb.title")} />}>
@@ -43,9 +42,7 @@ export function DoNotDisturbScreen(): ReactElement {
             tone="muted"
             title={translate("doNotDisturb.others")}
             caption={translate(
-              isAutomationActive
-                ? "doNotDisturb.othersCaption"
-                : "doNotDisturb.othersCaptionPaused",
+              areCallersTexted ? "doNotDisturb.othersCaption" : "doNotDisturb.othersCaptionPaused",
             )}
           />
         </RowGroup>

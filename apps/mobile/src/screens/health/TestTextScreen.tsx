@@ -9,6 +9,7 @@ import { formatPhoneNumber, isSafeToText, parseTypedNumber } from "@/domain/phon
 import type { AttemptResult } from "@/domain/replyAttempt";
 import { getHomeSim } from "@/domain/simCard";
 import { translate } from "@/i18n";
+import { formatSimCard } from "@/i18n/format";
 import { Bubble } from "@/ui/Bubble";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -39,7 +40,9 @@ export function TestTextScreen(): ReactElement {
   const homeRegion = useHomeRegion();
   const [input, setInput] = useState("");
   const [error, setError] = useState<string | null>(null);
-  const [slotIndex, setSlotIndex] = useState(getHomeSim(simCards)?.slotIndex ?? 0);
+  const [chosenSimLabel, setChosenSimLabel] = useState("");
+  const simCard =
+    simCards.find((sim) => formatSimCard(sim) === chosenSimLabel) ?? getHomeSim(simCards);
   const [resultNotice, setResultNotice] = useState<NoticeProps | null>(null);
   const [isSending, runAction] = useBusyAction();
   const text = translate("health.testText.message");
@@ -50,8 +53,7 @@ export function TestTextScreen(): ReactElement {
     if ("error" in parsed) return setError(translate(`common.numberField.errors.${parsed.error}`));
     if (!isSafeToText(parsed.number)) return setError(translate("health.testText.unsafe"));
 
-    const subscriptionId =
-      simCards.find((sim) => sim.slotIndex === slotIndex)?.subscriptionId ?? null;
+    const subscriptionId = simCard?.subscriptionId ?? null;
     const result = await sendSms(app, { number: parsed.number, text, subscriptionId });
     setResultNotice(describeResult(result, formatPhoneNumber(parsed.number, homeRegion)));
   }
@@ -80,14 +82,14 @@ export function TestTextScreen(): ReactElement {
         <NumberField value={input} error={error} onChangeText={changeInput} />
         <Bubble text={text} />
       </Card>
-      {simCards.length > 1 && (
+      {simCards.length > 1 && simCard !== undefined && (
         <Section title={translate("health.testText.sim")}>
           <SegmentedControl
             label={translate("health.testText.sim")}
-            values={simCards.map((sim) => sim.slotIndex)}
-            selectedValue={slotIndex}
-            getLabel={(index) => translate("replyRules.simSlot", { slot: index + 1 })}
-            onSelect={setSlotIndex}
+            values={simCards.map(formatSimCard)}
+            selectedValue={formatSimCard(simCard)}
+            getLabel={(label) => label}
+            onSelect={setChosenSimLabel}
           />
         </Section>
       )}

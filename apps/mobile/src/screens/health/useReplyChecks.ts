@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 
-import { useAppValue, useIs24HourClock, useNow, useSettings } from "@/components/appContext";
-import { useOpenSystemSettings } from "@/components/useAction";
+import { useAppValue, use24HourClock, useNow, useSettings } from "@/components/appContext";
 import { useBackgroundRisks } from "@/components/useBackgroundRisks";
 import { useGrantPermission } from "@/components/useGrantPermission";
+import { useOpenSystemSettings } from "@/components/useOpenSystemSettings";
 import type { PowerStatus } from "@/domain/health";
-import { findMissingAutomationPermission } from "@/domain/permissions";
-import { isSimDisabled } from "@/domain/queuedWork";
+import { findMissingPermission } from "@/domain/permissions";
 import { translate } from "@/i18n";
-import { formatShortDateTime, joinCaption } from "@/i18n/format";
+import { formatShortDateTime, formatSimCard } from "@/i18n/format";
 import type { LabelledAction } from "@/ui/Section";
 
 import type { HealthCheck } from "./healthCheck";
@@ -21,10 +20,8 @@ function usePermissionCheck(): HealthCheck {
   const granted = useAppValue(({ runtime }) => runtime.device.get().grantedPermissions);
   const grantPermission = useGrantPermission();
   const check = { title: translate("permissions.title"), icon: "key-outline" } as const;
-  // Without notifications, the owner would not learn of a failure while the app is closed.
-  const missingPermission =
-    findMissingAutomationPermission(granted) ??
-    (granted.includes("notifications") ? null : "notifications");
+  const { dndOn } = useSettings();
+  const missingPermission = findMissingPermission(granted, dndOn);
   if (missingPermission === null) {
     return { ...check, caption: translate("health.permissionsGranted"), fix: null };
   }
@@ -38,17 +35,17 @@ function usePermissionCheck(): HealthCheck {
 
 function useSimCheck(): HealthCheck {
   const simCards = useAppValue(({ runtime }) => runtime.device.get().simCards);
-  const settings = useSettings();
+  const risks = useBackgroundRisks();
   const openSystemSettings = useOpenSystemSettings();
   const check = { title: translate("health.sim.title"), icon: "cellular-outline" } as const;
-  if (simCards.length === 0) {
+  if (risks.includes("no_sim")) {
     return {
       ...check,
       caption: translate("health.sim.none"),
       fix: createFix(() => openSystemSettings("sim")),
     };
   }
-  if (simCards.every((sim) => isSimDisabled(settings, sim.subscriptionId))) {
+  if (risks.includes("sims_disabled")) {
     return {
       ...check,
       caption: translate("health.sim.allDisabled"),
@@ -57,21 +54,17 @@ function useSimCheck(): HealthCheck {
   }
   return {
     ...check,
-    caption: joinCaption(
-      ...simCards.map(
-        (sim) => sim.label || translate("replyRules.simSlot", { slot: sim.slotIndex + 1 }),
-      ),
-    ),
+    caption: simCards.map(formatSimCard).join("\n"),
     fix: null,
   };
 }
 
 /** Returns the checks of what a text needs in order to go out while the app is closed. */
 export function useReplyChecks({ batteryUse, canHibernate }: PowerStatus): HealthCheck[] {
-  const lastRunAt = useAppValue(({ stores }) => stores.progress.get().lastBackgroundRunAt);
+  const lastRunAt = useAppValue(({ stores }) => stores.automationState.get().lastBackgroundRunAt);
   const isRunOverdue = useBackgroundRisks().includes("not_running");
   const now = useNow();
-  const is24HourClock = useIs24HourClock();
+  const uses24HourClock = use24HourClock();
   const openSystemSettings = useOpenSystemSettings();
   const permissionCheck = usePermissionCheck();
   const simCheck = useSimCheck();
@@ -79,7 +72,7 @@ export function useReplyChecks({ batteryUse, canHibernate }: PowerStatus): Healt
   const lastRun =
     lastRunAt === null
       ? translate("health.backgroundRun.never")
-      : formatShortDateTime(lastRunAt, now, is24HourClock);
+      : formatShortDateTime(lastRunAt, now, uses24HourClock);
 
   return [
     permissionCheck,

@@ -1,21 +1,21 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { isAutomationActive } from "@/automation/deviceState";
 import { useAppValue, useSettings } from "@/components/appContext";
-import { useSaveSettings } from "@/components/useAction";
+import { ContactsAccessNotice } from "@/components/ContactsAccessNotice";
 import { useBackgroundRisks } from "@/components/useBackgroundRisks";
-import { useGrantPermission } from "@/components/useGrantPermission";
-import { findMissingAutomationPermission, findMissingDndPermission } from "@/domain/permissions";
+import { useSaveSettings } from "@/components/useSaveSettings";
+import { findMissingDndPermission } from "@/domain/permissions";
 import { translate } from "@/i18n";
 import { Notice } from "@/ui/Notice";
 
 export function HomeNotices(): ReactElement {
-  const { automationOn, dndOn, isPairingBroken, assistantLabel } = useSettings();
+  const { dndOn, isPairingBroken, assistantLabel } = useSettings();
   const granted = useAppValue(({ runtime }) => runtime.device.get().grantedPermissions);
   const [backgroundRisk] = useBackgroundRisks();
-  const grantPermission = useGrantPermission();
   const saveSettings = useSaveSettings();
-  const isActive = automationOn && findMissingAutomationPermission(granted) === null;
+  const isActive = useAppValue(isAutomationActive);
   const canSilenceCalls = findMissingDndPermission(granted) === null;
 
   return (
@@ -38,13 +38,7 @@ export function HomeNotices(): ReactElement {
           action={{ label: translate("common.fix"), onPress: () => router.navigate("/health") }}
         />
       )}
-      {!granted.includes("contacts") && (
-        <Notice
-          icon="people-outline"
-          text={translate("home.notices.noContacts")}
-          action={{ label: translate("common.grant"), onPress: () => grantPermission("contacts") }}
-        />
-      )}
+      <ContactsAccessNotice text={translate("home.notices.noContacts")} />
       {dndOn && canSilenceCalls && (
         <Notice
           tone="accent"

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { LogLoadFailureNotice } from "@/components/LogStatus";
 import { StorageNotices } from "@/components/StorageNotices";
 import { translate } from "@/i18n";
 import { LargeHeader } from "@/ui/Header";
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
     <Screen header={<LargeHeader title={translate("common.appName")} />}>
       <AutomationCard />
       <StorageNotices />
+      <LogLoadFailureNotice />
       <HomeNotices />
       <StatTiles />
       <RecentCalls />

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { useAppValue, useIs24HourClock, useNow } from "@/components/appContext";
-import { useWaitingCallers } from "@/components/useWaitingCallers";
+import { useAppValue, use24HourClock, useNow } from "@/components/appContext";
+import { useOpenCallbacks } from "@/components/useOpenCallbacks";
 import { countTextsToday, getDayStart } from "@/domain/activity";
 import { translate } from "@/i18n";
 import { formatCount, formatDate, formatTime } from "@/i18n/format";
@@ -12,6 +12,8 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { RADIUS } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+
+import { openLog } from "./openLog";
 
 export function StatTiles(): ReactElement {
   return (
@@ -24,7 +26,7 @@ export function StatTiles(): ReactElement {
 
 function TextsTodayTile(): ReactElement {
   const entries = useAppValue(({ stores }) => stores.log.getAll());
-  const is24HourClock = useIs24HourClock();
+  const uses24HourClock = use24HourClock();
   const { count, lastSentAt } = countTextsToday(entries, useNow());
   return (
     <StatTile
@@ -33,23 +35,28 @@ function TextsTodayTile(): ReactElement {
       caption={
         lastSentAt === null
           ? translate("home.noTextsToday")
-          : translate("home.lastTextAt", { time: formatTime(lastSentAt, is24HourClock) })
+          : translate("home.lastTextAt", { time: formatTime(lastSentAt, uses24HourClock) })
       }
-      onPress={() => router.navigate("/log")}
+      onPress={() => openLog(count > 0 ? "sent" : "all")}
     />
   );
 }
 
 function CallbacksTile(): ReactElement {
-  const callbacks = useWaitingCallers();
-  const is24HourClock = useIs24HourClock();
+  const callbacks = useOpenCallbacks();
+  const uses24HourClock = use24HourClock();
   const now = useNow();
+  const isLogLoaded = useAppValue(({ runtime }) => runtime.fullLogStatus.get() === "loaded");
   const [oldestCallAt] = callbacks.map((callback) => callback.firstCallAt).sort();
 
   function getCaption(): string {
-    if (oldestCallAt === undefined) return translate("home.noCallbacks");
+    if (oldestCallAt === undefined) {
+      return translate(isLogLoaded ? "home.noCallbacks" : "home.noRecentCallbacks");
+    }
     const isToday = oldestCallAt >= getDayStart(now);
-    const time = isToday ? formatTime(oldestCallAt, is24HourClock) : formatDate(oldestCallAt, now);
+    const time = isToday
+      ? formatTime(oldestCallAt, uses24HourClock)
+      : formatDate(oldestCallAt, now);
     return translate("home.oldestCallback", { time });
   }
 

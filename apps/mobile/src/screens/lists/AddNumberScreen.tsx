@@ -7,7 +7,8 @@ import { useDiscardGuard } from "@/components/useDiscardGuard";
 import type { Contact } from "@/domain/contact";
 import { parseListName, type ListCandidate } from "@/domain/numberList";
 import { translate } from "@/i18n";
-import { BackHeader, navigateBack } from "@/ui/Header";
+import { BackHeader } from "@/ui/Header";
+import { navigateBack } from "@/ui/navigateBack";
 
 import { ContactNumbersForm } from "./ContactNumbersForm";
 import { TypedNumberForm } from "./TypedNumberForm";

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { useApp, useHomeRegion } from "@/components/appContext";
+import { useAppValue, useHomeRegion } from "@/components/appContext";
 import type { Contact } from "@/domain/contact";
 import { formatPhoneNumber } from "@/domain/phoneNumber";
 import { translate } from "@/i18n";
@@ -22,7 +22,7 @@ interface ContactNumbersFormProps extends AddFormProps {
 
 export function ContactNumbersForm(props: ContactNumbersFormProps): ReactElement {
   const { list, header, contact, onAdd, onCancel } = props;
-  const { stores } = useApp();
+  const listEntries = useAppValue(({ stores }) => stores.lists.getAll());
   const homeRegion = useHomeRegion();
   const [selectedNumbers, setSelectedNumbers] = useState(
     contact.numbers.map(({ number }) => number),
@@ -34,7 +34,7 @@ export function ContactNumbersForm(props: ContactNumbersFormProps): ReactElement
   }
 
   function describeMembership(number: string): string | null {
-    const entry = stores.lists.getById(number);
+    const entry = listEntries.find((listEntry) => listEntry.number === number);
     if (entry === undefined) return null;
     return translate("lists.alreadyListed", { list: translate(`lists.names.${entry.list}`) });
   }

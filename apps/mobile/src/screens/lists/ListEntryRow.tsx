@@ -8,7 +8,7 @@ import type { ListEntry } from "@/domain/numberList";
 import { formatPhoneNumber } from "@/domain/phoneNumber";
 import { translate } from "@/i18n";
 import { formatCaller, formatDate } from "@/i18n/format";
-import { Avatar } from "@/ui/IconTile";
+import { Avatar } from "@/ui/Avatar";
 import { Row } from "@/ui/Row";
 import { SwipeToDelete } from "@/ui/SwipeToDelete";
 import { showToast } from "@/ui/Toast";
@@ -32,6 +32,7 @@ export function ListEntryRow({ entry }: { entry: ListEntry }): ReactElement {
   return (
     <SwipeToDelete itemLabel={caller} onDelete={() => runAction(deleteEntry)}>
       <Row
+        titleLineLimit={2}
         leading={<Avatar name={entry.name} />}
         title={caller}
         caption={

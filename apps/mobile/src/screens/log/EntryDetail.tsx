@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { resendText } from "@/automation/actions/logActions";
 import { useAppValue } from "@/components/appContext";
 import { isSkipStatus } from "@/components/entryStatus";
+import { LIST_ICONS } from "@/components/listIcons";
 import { useAction } from "@/components/useAction";
 import { useContactCaller } from "@/components/useContactCaller";
 import type { LogEntry } from "@/domain/logEntry";
@@ -22,6 +23,7 @@ interface EntryDetailProps {
 
 export function EntryDetail({ entry, onAddToList }: EntryDetailProps): ReactElement {
   const contactCaller = useContactCaller();
+  const list = useAppValue(({ stores }) => stores.lists.getById(entry.number)?.list);
   const isSkipped = isSkipStatus(entry.smsStatus);
   return (
     <>
@@ -38,8 +40,8 @@ export function EntryDetail({ entry, onAddToList }: EntryDetailProps): ReactElem
           />
           <Button
             variant="secondary"
-            icon="add"
-            label={translate("log.addToList")}
+            icon={list === undefined ? "add" : LIST_ICONS[list].icon}
+            label={translate(list === undefined ? "log.addToList" : `lists.memberships.${list}`)}
             onPress={onAddToList}
           />
         </ButtonRow>

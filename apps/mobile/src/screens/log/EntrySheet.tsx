@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { useAppValue, useHomeRegion, useIs24HourClock, useNow } from "@/components/appContext";
+import { useAppValue, useHomeRegion, use24HourClock, useNow } from "@/components/appContext";
 import { CallerAvatar } from "@/components/CallerAvatar";
 import type { LogEntry } from "@/domain/logEntry";
 import { formatPhoneNumber } from "@/domain/phoneNumber";
@@ -34,7 +34,7 @@ function MissingEntry(): ReactElement {
 function EntryContent({ entry }: { entry: LogEntry }): ReactElement {
   const [isChoosingList, setIsChoosingList] = useState(false);
   const homeRegion = useHomeRegion();
-  const dateTime = formatDateTime(entry.callAt, useNow(), useIs24HourClock());
+  const dateTime = formatDateTime(entry.callAt, useNow(), use24HourClock());
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useIs24HourClock, useNow } from "@/components/appContext";
+import { use24HourClock, useNow } from "@/components/appContext";
 import {
   getAlertBadge,
   getAlertState,
@@ -14,11 +14,11 @@ import { formatDateTime, formatTime, joinCaption } from "@/i18n/format";
 import { RowGroup } from "@/ui/Card";
 import { Row } from "@/ui/Row";
 
-function getTextCaption(entry: LogEntry, now: number, is24HourClock: boolean): string {
+function getTextCaption(entry: LogEntry, now: number, uses24HourClock: boolean): string {
   const { smsStatus, attempts, lastAttemptAt, retryTimes } = entry;
   if (smsStatus === "pending") return translate("statuses.waitingForRadio");
   if (smsStatus === "sent") {
-    const dateTime = formatDateTime(lastAttemptAt ?? entry.loggedAt, now, is24HourClock);
+    const dateTime = formatDateTime(lastAttemptAt ?? entry.loggedAt, now, uses24HourClock);
     return translate("statuses.sentAt", { dateTime });
   }
   const [retryTime] = retryTimes;
@@ -26,13 +26,13 @@ function getTextCaption(entry: LogEntry, now: number, is24HourClock: boolean): s
     getUnsentReason(entry),
     attempts > 0 && translate("statuses.attempts", { count: attempts }),
     retryTime !== undefined &&
-      translate("statuses.nextAttempt", { time: formatTime(retryTime, is24HourClock) }),
+      translate("statuses.nextAttempt", { time: formatTime(retryTime, uses24HourClock) }),
   );
 }
 
 export function EntryStatusRows({ entry }: { entry: LogEntry }): ReactElement {
   const now = useNow();
-  const is24HourClock = useIs24HourClock();
+  const uses24HourClock = use24HourClock();
   const textState = getTextState(entry);
   const alertState = getAlertState(entry);
   const alertBadge = getAlertBadge(entry);
@@ -43,7 +43,7 @@ export function EntryStatusRows({ entry }: { entry: LogEntry }): ReactElement {
       <Row
         {...TEXT_STATE_ICONS[textState]}
         title={translate(`statuses.textTitles.${textState}`)}
-        caption={getTextCaption(entry, now, is24HourClock)}
+        caption={getTextCaption(entry, now, uses24HourClock)}
       />
       {alertState !== null && alertBadge !== null && (
         <Row
@@ -52,7 +52,7 @@ export function EntryStatusRows({ entry }: { entry: LogEntry }): ReactElement {
           title={alertBadge.label}
           caption={translate(`statuses.alertCaptions.${alertState}`, {
             assistant: entry.assistantLabel ?? "",
-            dateTime: formatDateTime(alertTime, now, is24HourClock),
+            dateTime: formatDateTime(alertTime, now, uses24HourClock),
           })}
         />
       )}

@@ -17,7 +17,7 @@ interface ListChooserProps {
 }
 
 export function ListChooser({ candidate, onClose }: ListChooserProps): ReactElement {
-  const currentList = useAppValue(({ stores }) => stores.lists.getMembership(candidate.number));
+  const currentList = useAppValue(({ stores }) => stores.lists.getById(candidate.number)?.list);
   const addToList = useAddToList();
   const runAction = useAction();
 

@@ -5,7 +5,7 @@ import type { App } from "@/automation/app";
 import { useBusyAction, useConfirmedAction } from "@/components/useAction";
 import { translate } from "@/i18n";
 import { RowGroup } from "@/ui/Card";
-import { navigateBack } from "@/ui/Header";
+import { navigateBack } from "@/ui/navigateBack";
 import { PressableRow } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
 import { Spinner } from "@/ui/Spinner";
@@ -22,7 +22,7 @@ async function clearLogAndClose(app: App): Promise<void> {
 export function LogOptionsSheet(): ReactElement {
   const [isExporting, runExport] = useBusyAction();
   const runConfirmedAction = useConfirmedAction();
-  const clearQuestion = {
+  const clearConfirmation = {
     title: translate("log.clear.title"),
     message: translate("log.clear.message"),
     confirmLabel: translate("log.clear.confirm"),
@@ -43,7 +43,7 @@ export function LogOptionsSheet(): ReactElement {
           tone="danger"
           title={translate("log.clear.action")}
           caption={translate("log.clear.caption")}
-          onPress={() => runConfirmedAction(clearQuestion, clearLogAndClose)}
+          onPress={() => runConfirmedAction(clearConfirmation, clearLogAndClose)}
         />
       </RowGroup>
     </Sheet>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { useAppValue, useHomeRegion, useIs24HourClock } from "@/components/appContext";
+import { useAppValue, useHomeRegion, use24HourClock } from "@/components/appContext";
 import { CallerAvatar } from "@/components/CallerAvatar";
 import {
   getAlertBadge,
@@ -21,7 +21,7 @@ import { Touchable } from "@/ui/Touchable";
 export function LogRow({ id }: { id: string }): ReactElement | null {
   const entry = useAppValue(({ stores }) => stores.log.getById(id));
   const homeRegion = useHomeRegion();
-  const is24HourClock = useIs24HourClock();
+  const uses24HourClock = use24HourClock();
   if (entry === undefined) return null;
   const alertBadge = getAlertBadge(entry);
 
@@ -34,7 +34,7 @@ export function LogRow({ id }: { id: string }): ReactElement | null {
             {formatCaller(entry, homeRegion)}
           </Text>
           <Text variant="caption" color="muted">
-            {formatTime(entry.callAt, is24HourClock)}
+            {formatTime(entry.callAt, uses24HourClock)}
           </Text>
         </View>
         <Text variant="caption" color="muted">

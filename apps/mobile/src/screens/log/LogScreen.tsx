@@ -1,29 +1,33 @@
+import { useLocalSearchParams } from "expo-router";
 import { useDeferredValue, useState, type ReactElement } from "react";
 
-import { loadFullLog } from "@/automation/loadApp";
 import { useAppValue } from "@/components/appContext";
 import { DayList } from "@/components/DayList";
-import { EmptyLog } from "@/components/EmptyLog";
-import { useAction } from "@/components/useAction";
+import { EmptyLog, LogLoadFailureNotice } from "@/components/LogStatus";
 import { LOG_FILTERS, queryLog, type LogFilter } from "@/domain/logQuery";
 import { translate } from "@/i18n";
 import { formatCount } from "@/i18n/format";
 import { Button } from "@/ui/Button";
 import { ChipGroup } from "@/ui/ChipGroup";
 import { EmptyState } from "@/ui/EmptyState";
-import { Notice } from "@/ui/Notice";
 import { ScreenFrame } from "@/ui/Screen";
 
 import { LogHeader } from "./LogHeader";
 import { LogRow } from "./LogRow";
 
 export function LogScreen(): ReactElement {
+  const isEmpty = useAppValue(({ stores }) => stores.log.getAll().length === 0);
+  const { filter, linkId } = useLocalSearchParams<{ filter?: string; linkId?: string }>();
+  const initialFilter = LOG_FILTERS.find((name) => name === filter) ?? "all";
+  // The key resets the filter and the search when the log is cleared or a link opens it.
+  return <FilteredLog key={`${isEmpty}/${linkId}`} initialFilter={initialFilter} />;
+}
+
+function FilteredLog({ initialFilter }: { initialFilter: LogFilter }): ReactElement {
   const entries = useAppValue(({ stores }) => stores.log.getAll());
-  const hasLoadFailed = useAppValue(({ runtime }) => runtime.fullLogStatus.get() === "failed");
-  const [filter, setFilter] = useState<LogFilter>("all");
+  const [filter, setFilter] = useState(initialFilter);
   const [query, setQuery] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query ?? "");
-  const runAction = useAction();
   const failedCount = queryLog(entries, "failed", "").length;
 
   function getFilterLabel(value: LogFilter): string {
@@ -37,14 +41,6 @@ export function LogScreen(): ReactElement {
     setQuery(null);
   }
 
-  const loadFailureNotice = (
-    <Notice
-      tone="danger"
-      icon="alert-circle-outline"
-      text={translate("log.loadFailed")}
-      action={{ label: translate("common.retry"), onPress: () => runAction(loadFullLog) }}
-    />
-  );
   const noMatchState = (
     <EmptyState
       icon="search"
@@ -71,7 +67,7 @@ export function LogScreen(): ReactElement {
         records={queryLog(entries, filter, deferredQuery)}
         Row={LogRow}
         estimatedItemHeight={92}
-        header={hasLoadFailed ? loadFailureNotice : undefined}
+        header={<LogLoadFailureNotice />}
         emptyState={entries.length === 0 ? <EmptyLog /> : noMatchState}
       />
     </ScreenFrame>

@@ -1,15 +1,15 @@
-import { useRef, type ReactElement } from "react";
-import { View } from "react-native";
+import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
+import { View, type TextInput } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import {
   allowsNamePlaceholder,
   countCharacters,
   countSmsSegments,
-  findCostlyCharacter,
+  findNonGsmCharacter,
   hasNamePlaceholder,
   MAX_MESSAGE_LENGTH,
-  MAX_USUAL_SEGMENT_COUNT,
+  SEGMENT_WARNING_THRESHOLD,
   NAME_PLACEHOLDER,
   renderMessage,
   validateMessage,
@@ -28,20 +28,21 @@ import { useDebouncedValue } from "./useDebouncedValue";
 
 const INVISIBLE_CHARACTER = /[\s\p{Cf}]/u;
 
-function describeCostlyCharacter(character: string): string {
+function describeNonGsmCharacter(character: string, count: number): string {
   return INVISIBLE_CHARACTER.test(character)
-    ? translate("messages.costlyInvisibleCharacter")
-    : translate("messages.costlyCharacter", { character });
+    ? translate("messages.invisibleNonGsmCharacter")
+    : translate("messages.nonGsmCharacter", { character, count });
 }
 
 /** Returns an empty string for a message of the usual cost. */
 function describeCost(text: string, segmentCount: number): string {
   const sentences: string[] = [];
-  const costlyCharacter = findCostlyCharacter(text);
-  if (segmentCount > MAX_USUAL_SEGMENT_COUNT) {
+  const nonGsmCharacter = findNonGsmCharacter(text);
+  if (segmentCount > SEGMENT_WARNING_THRESHOLD) {
     sentences.push(translate("messages.longMessage", { count: segmentCount }));
   }
-  if (costlyCharacter !== null) sentences.push(describeCostlyCharacter(costlyCharacter));
+  if (nonGsmCharacter !== null)
+    sentences.push(describeNonGsmCharacter(nonGsmCharacter, segmentCount));
   return sentences.join(" ");
 }
 
@@ -49,35 +50,46 @@ interface MessageEditorProps {
   field: MessageSetting;
   template: string;
   /** An emptied field is an error only once the user has tried to save. */
-  hasSubmitted: boolean;
+  submitCount: number;
   onChange: (template: string) => void;
 }
 
 export function MessageEditor({
   field,
   template,
-  hasSubmitted,
+  submitCount,
   onChange,
 }: MessageEditorProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<{ start: number; end: number } | null>(null);
   const countedTemplate = useDebouncedValue(template);
   const preview = renderMessage(countedTemplate, translate("messages.previewName"));
   const segmentCount = countSmsSegments(preview);
   const error = validateMessage(template, field);
-  const isErrorShown = error !== null && (hasSubmitted || error === "too_long");
+  const isErrorShown = error !== null && (submitCount > 0 || error === "too_long");
   const cost = error === null ? describeCost(preview, segmentCount) : "";
   const label = translate(`messages.labels.${field}`);
   const maxLength = MAX_MESSAGE_LENGTH;
 
+  // Focus scrolls an invalid field into view.
+  const focusIfInvalid = useEffectEvent(() => {
+    if (error !== null) inputRef.current?.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0) focusIfInvalid();
+  }, [submitCount]);
+
   function insertPlaceholder(): void {
     const { start, end } = selectionRef.current ?? { start: template.length, end: template.length };
     onChange(template.slice(0, start) + NAME_PLACEHOLDER + template.slice(end));
+    inputRef.current?.focus();
   }
 
   return (
     <Section title={label}>
       <Card>
         <TextField
+          ref={inputRef}
           label={label}
           isLabelHidden
           multiline

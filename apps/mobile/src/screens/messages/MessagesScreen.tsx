@@ -39,17 +39,14 @@ interface MessagesFormProps {
 function MessagesForm({ title, fields }: MessagesFormProps): ReactElement {
   const settings = useSettings();
   const [edits, setEdits] = useState<Partial<Record<MessageSetting, string>>>({});
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const runAction = useAction();
   const templates = { ...settings, ...edits };
   useDiscardGuard(fields.some((field) => templates[field].trim() !== settings[field]));
 
   async function saveMessages(app: App): Promise<void> {
-    setHasSubmitted(true);
-    if (fields.some((field) => validateMessage(templates[field], field) !== null)) {
-      showToast(translate("messages.notSaved"), { isError: true });
-      return;
-    }
+    setSubmitCount(submitCount + 1);
+    if (fields.some((field) => validateMessage(templates[field], field) !== null)) return;
     await updateSettings(
       app,
       Object.fromEntries(fields.map((field) => [field, templates[field].trim()])),
@@ -60,14 +57,14 @@ function MessagesForm({ title, fields }: MessagesFormProps): ReactElement {
   return (
     <Screen
       header={<BackHeader title={title} />}
-      footer={<Button label={translate("messages.save")} onPress={() => runAction(saveMessages)} />}
+      footer={<Button label={translate("common.save")} onPress={() => runAction(saveMessages)} />}
     >
       {fields.map((field) => (
         <MessageEditor
           key={field}
           field={field}
           template={templates[field]}
-          hasSubmitted={hasSubmitted}
+          submitCount={submitCount}
           onChange={(template) => setEdits({ ...edits, [field]: template })}
         />
       ))}

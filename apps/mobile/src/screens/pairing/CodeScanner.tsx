@@ -3,7 +3,7 @@ import { Modal, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { useApp } from "@/components/appContext";
-import { parsePairingCode } from "@/domain/pairingCode";
+import { createPairingLink, parsePairingCode } from "@/domain/pairingCode";
 import { translate } from "@/i18n";
 import { BackHeader } from "@/ui/Header";
 import { Notice } from "@/ui/Notice";
@@ -22,7 +22,7 @@ export function CodeScanner({ onScanCode, onClose }: CodeScannerProps): ReactEle
 
   function handleScan(text: string): void {
     const result = parsePairingCode(text);
-    if ("code" in result) onScanCode(result.code);
+    if ("code" in result && text === createPairingLink(result.code)) onScanCode(result.code);
     else setHasSeenOtherCode(true);
   }
 

@@ -4,12 +4,13 @@ import { sendTestAlert } from "@/automation/actions/pairingActions";
 import type { App } from "@/automation/app";
 import type { RelayOutcome } from "@/automation/ownerRequest";
 import { useSettings } from "@/components/appContext";
-import { useBusyAction, useSaveSettings } from "@/components/useAction";
+import { useBusyAction } from "@/components/useAction";
+import { useSaveSettings } from "@/components/useSaveSettings";
 import { translate, type TranslationKey } from "@/i18n";
+import { Avatar } from "@/ui/Avatar";
 import { Badge } from "@/ui/Badge";
 import { RowGroup } from "@/ui/Card";
 import { BackHeader } from "@/ui/Header";
-import { Avatar } from "@/ui/IconTile";
 import { LinkRow, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
@@ -44,12 +45,7 @@ export function PairedAssistant({ token, assistant, onEdit }: PairedAssistantPro
   return (
     <Screen
       header={<BackHeader title={translate("pairing.title")} />}
-      footer={
-        <>
-          <TestAlertButton isSending={isSending} onPress={() => runAction(testPairing)} />
-          <UnpairButton assistant={assistant} />
-        </>
-      }
+      footer={<TestAlertButton isSending={isSending} onPress={() => runAction(testPairing)} />}
     >
       <Section title={translate("pairing.pairedTitle")}>
         <RowGroup>
@@ -65,6 +61,7 @@ export function PairedAssistant({ token, assistant, onEdit }: PairedAssistantPro
         </RowGroup>
       </Section>
       <ScopeSection scope={alertScope} onSelect={(scope) => saveSettings({ alertScope: scope })} />
+      <UnpairButton assistant={assistant} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 
 import type { App } from "@/automation/app";
-import { useAction, useOpenSystemSettings } from "@/components/useAction";
+import { useAction } from "@/components/useAction";
+import { useOpenSystemSettings } from "@/components/useOpenSystemSettings";
 import { formatCodeInput, formatPairingCode, parsePairingCode } from "@/domain/pairingCode";
 import { translate } from "@/i18n";
 import { Button, ButtonRow } from "@/ui/Button";

@@ -3,6 +3,7 @@ import type { TextInput } from "react-native";
 
 import { useSettings } from "@/components/appContext";
 import { translate } from "@/i18n";
+import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { BackHeader } from "@/ui/Header";
 import { Notice } from "@/ui/Notice";
@@ -26,8 +27,15 @@ interface PairingFormProps {
 
 export function PairingForm({ initialCode, onPaired }: PairingFormProps): ReactElement {
   const { assistantLabel: pairedAssistant, isPairingBroken } = useSettings();
-  const { fields, errors, isSending, isRelayUnavailable, changeFields, submitForm } =
-    usePairingForm(initialCode, onPaired);
+  const {
+    fields,
+    errors,
+    isSending,
+    isCodeUnchanged,
+    isRelayUnavailable,
+    changeFields,
+    submitForm,
+  } = usePairingForm(initialCode, onPaired);
   const assistantLabelRef = useRef<TextInput>(null);
   const ownerLabelRef = useRef<TextInput>(null);
 
@@ -35,19 +43,23 @@ export function PairingForm({ initialCode, onPaired }: PairingFormProps): ReactE
     <Screen
       header={<BackHeader title={translate("pairing.title")} />}
       footer={
-        <>
-          {isRelayUnavailable ? (
-            <Notice icon="cloud-offline-outline" text={translate("pairing.unavailable")} />
-          ) : (
-            <Text variant="caption" color="muted" isCentered>
-              {translate("pairing.pairHint")}
-            </Text>
-          )}
-          <TestAlertButton isSending={isSending} onPress={submitForm} />
-        </>
+        isCodeUnchanged ? (
+          <Button label={translate("common.save")} onPress={submitForm} />
+        ) : (
+          <>
+            {isRelayUnavailable ? (
+              <Notice icon="cloud-offline-outline" text={translate("pairing.unavailable")} />
+            ) : (
+              <Text variant="caption" color="muted" isCentered>
+                {translate("pairing.pairHint")}
+              </Text>
+            )}
+            <TestAlertButton isSending={isSending} onPress={submitForm} />
+          </>
+        )
       }
     >
-      {pairedAssistant !== null && (
+      {pairedAssistant !== null && !isCodeUnchanged && (
         <Notice
           tone={isPairingBroken ? "danger" : "accent"}
           icon={isPairingBroken ? "unlink-outline" : "information-circle-outline"}
@@ -56,8 +68,13 @@ export function PairingForm({ initialCode, onPaired }: PairingFormProps): ReactE
           })}
         />
       )}
-      <Section title={translate("pairing.formTitle")} footnote={translate("pairing.formHint")}>
+      <Section title={translate("pairing.formTitle")}>
         <Card>
+          {pairedAssistant === null && (
+            <Text variant="note" color="muted">
+              {translate("pairing.formHint")}
+            </Text>
+          )}
           <PairingCodeField
             value={fields.code}
             error={errors.code}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { ContactsAccessNotice } from "@/components/ContactsAccessNotice";
 import { ALERT_SCOPES, type AlertScope } from "@/domain/settings";
 import { translate } from "@/i18n";
 import { Section } from "@/ui/Section";
@@ -21,6 +22,7 @@ export function ScopeSection({ scope, onSelect }: ScopeSectionProps): ReactEleme
         getLabel={(value) => translate(`pairing.scopes.${value}`)}
         onSelect={onSelect}
       />
+      <ContactsAccessNotice text={translate("pairing.noContacts")} />
     </Section>
   );
 }

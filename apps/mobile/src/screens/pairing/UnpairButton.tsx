@@ -8,7 +8,7 @@ import { Button } from "@/ui/Button";
 export function UnpairButton({ assistant }: { assistant: string }): ReactElement {
   const runConfirmedAction = useConfirmedAction();
   const label = translate("pairing.unpair.action");
-  const question = {
+  const confirmation = {
     title: translate("pairing.unpair.title", { assistant }),
     message: translate("pairing.unpair.message"),
     confirmLabel: label,
@@ -17,7 +17,7 @@ export function UnpairButton({ assistant }: { assistant: string }): ReactElement
     <Button
       variant="destructive"
       label={label}
-      onPress={() => runConfirmedAction(question, unpairAssistant)}
+      onPress={() => runConfirmedAction(confirmation, unpairAssistant)}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { pairAssistant } from "@/automation/actions/pairingActions";
+import { updateSettings } from "@/automation/actions/settingsActions";
 import type { App } from "@/automation/app";
 import type { RelayOutcome } from "@/automation/ownerRequest";
 import { useSettings } from "@/components/appContext";
@@ -25,6 +26,8 @@ interface PairingFormState {
   fields: PairingFields;
   errors: FieldErrors;
   isSending: boolean;
+  /** The form then only saves the names and the scope, without a test alert. */
+  isCodeUnchanged: boolean;
   isRelayUnavailable: boolean;
   changeFields: (changes: Partial<PairingFields>) => void;
   submitForm: () => void;
@@ -48,6 +51,9 @@ export function usePairingForm(initialCode: string, onPaired: () => void): Pairi
   const [outcome, setOutcome] = useState<RelayOutcome | null>(null);
   const [isSending, runAction] = useBusyAction();
   useDiscardGuard(Object.values(edits).some((value) => value !== ""));
+  const requestControllerRef = useRef<AbortController>(null);
+  // Leaving the form discards a pairing whose test alert is still in flight.
+  useEffect(() => () => requestControllerRef.current?.abort(), []);
 
   const fields = {
     code: formatCodeInput(initialCode),
@@ -57,21 +63,34 @@ export function usePairingForm(initialCode: string, onPaired: () => void): Pairi
     ...edits,
   };
 
+  const codeResult = parsePairingCode(fields.code);
+  const isCodeUnchanged =
+    "code" in codeResult &&
+    codeResult.code === settings.assistantToken &&
+    !settings.isPairingBroken;
+
   async function pairWithFields(app: App): Promise<void> {
     setHasSubmitted(true);
     setOutcome(null);
-    const codeResult = parsePairingCode(fields.code);
     if ("error" in codeResult || Object.keys(validateFields(fields, null)).length > 0) return;
 
     const assistantLabel = sanitizeLabel(fields.assistantLabel);
-    const relayOutcome = await pairAssistant(app, {
+    const pairing = {
       assistantToken: codeResult.code,
       assistantLabel,
       ownerLabel: sanitizeLabel(fields.ownerLabel),
       alertScope: fields.alertScope,
-    });
+    };
+    if (isCodeUnchanged) {
+      await updateSettings(app, pairing);
+      return onPaired();
+    }
+
+    const controller = new AbortController();
+    requestControllerRef.current = controller;
+    const relayOutcome = await pairAssistant(app, pairing, controller.signal);
     setOutcome(relayOutcome);
-    if (relayOutcome !== "accepted") return;
+    if (relayOutcome !== "accepted" || controller.signal.aborted) return;
     showToast(translate("pairing.pairedWith", { assistant: assistantLabel }));
     onPaired();
   }
@@ -80,6 +99,7 @@ export function usePairingForm(initialCode: string, onPaired: () => void): Pairi
     fields,
     errors: hasSubmitted ? validateFields(fields, outcome) : {},
     isSending,
+    isCodeUnchanged,
     isRelayUnavailable: outcome === "unavailable",
     changeFields: (changes) => {
       setOutcome(null);

@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useAppValue, useSettings } from "@/components/appContext";
-import { useSaveSettings } from "@/components/useAction";
+import { useSaveSettings } from "@/components/useSaveSettings";
+import { isSimDisabled } from "@/domain/settings";
 import { translate } from "@/i18n";
 import { RowGroup } from "@/ui/Card";
 import { BackHeader } from "@/ui/Header";
@@ -83,16 +84,17 @@ function AfterHoursSection(): ReactElement {
 
 function SimSection(): ReactElement | null {
   const simCards = useAppValue(({ runtime }) => runtime.device.get().simCards);
-  const { disabledSubscriptionIds } = useSettings();
+  const settings = useSettings();
   const saveSettings = useSaveSettings();
-  const isEnabled = (subscriptionId: number): boolean =>
-    !disabledSubscriptionIds.includes(subscriptionId);
+  const isEnabled = (subscriptionId: number): boolean => !isSimDisabled(settings, subscriptionId);
   // A single SIM keeps its switch while it is off, or nothing could turn it on again.
   if (simCards.length < 2 && simCards.every((sim) => isEnabled(sim.subscriptionId))) return null;
 
   function setSimEnabled(subscriptionId: number, isOn: boolean): void {
-    const otherIds = disabledSubscriptionIds.filter((id) => id !== subscriptionId);
-    saveSettings({ disabledSubscriptionIds: isOn ? otherIds : [...otherIds, subscriptionId] });
+    saveSettings(({ disabledSubscriptionIds }) => {
+      const otherIds = disabledSubscriptionIds.filter((id) => id !== subscriptionId);
+      return { disabledSubscriptionIds: isOn ? otherIds : [...otherIds, subscriptionId] };
+    });
   }
 
   return (

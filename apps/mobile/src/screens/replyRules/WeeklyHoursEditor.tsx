@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { useIs24HourClock, useSettings } from "@/components/appContext";
-import { useAction, useSaveSettings } from "@/components/useAction";
-import { endsNextDay, type DayHours } from "@/domain/replyHours";
+import { use24HourClock, useSettings } from "@/components/appContext";
+import { useAction } from "@/components/useAction";
+import { useSaveSettings } from "@/components/useSaveSettings";
+import { copyMondayTimes, endsNextDay, type DayHours } from "@/domain/replyHours";
 import { translate } from "@/i18n";
 import { formatMinuteOfDay } from "@/i18n/format";
 import { Button } from "@/ui/Button";
@@ -16,21 +17,36 @@ import { Toggle } from "@/ui/Toggle";
 export function WeeklyHoursEditor(): ReactElement {
   const { weeklyHours } = useSettings();
   const saveSettings = useSaveSettings();
+
+  function saveDayHours(weekday: number, changes: Partial<DayHours>): void {
+    saveSettings((settings) => ({
+      weeklyHours: settings.weeklyHours.map((hours, index) =>
+        index === weekday ? { ...hours, ...changes } : hours,
+      ),
+    }));
+  }
+
   const [sundayRow, ...otherRows] = weeklyHours.map((hours, weekday) => (
     <DayRow
       key={weekday}
       weekday={weekday}
       hours={hours}
-      onChange={(changes) =>
-        saveSettings({
-          weeklyHours: weeklyHours.map((day, index) =>
-            index === weekday ? { ...day, ...changes } : day,
-          ),
-        })
-      }
+      onChange={(changes) => saveDayHours(weekday, changes)}
     />
   ));
-  return <RowGroup>{[...otherRows, sundayRow]}</RowGroup>;
+  return (
+    <>
+      <RowGroup>{[...otherRows, sundayRow]}</RowGroup>
+      <Button
+        isCompact
+        variant="secondary"
+        label={translate("replyRules.copyMonday")}
+        onPress={() =>
+          saveSettings((settings) => ({ weeklyHours: copyMondayTimes(settings.weeklyHours) }))
+        }
+      />
+    </>
+  );
 }
 
 interface DayRowProps {
@@ -51,6 +67,9 @@ function DayRow(props: DayRowProps): ReactElement {
         {hours.isOpen ? (
           <View style={styles.times}>
             <TimeButton {...props} field="startMinute" />
+            <Text variant="caption" color="muted" aria-hidden>
+              –
+            </Text>
             <TimeButton {...props} field="endMinute" />
           </View>
         ) : (
@@ -80,7 +99,7 @@ function TimeButton({
   field,
 }: DayRowProps & { field: "startMinute" | "endMinute" }): ReactElement {
   const runAction = useAction();
-  const time = formatMinuteOfDay(hours[field], useIs24HourClock());
+  const time = formatMinuteOfDay(hours[field], use24HourClock());
   const day = dayjs().day(weekday).format("dddd");
 
   function pickTime(): void {
@@ -112,5 +131,11 @@ const styles = StyleSheet.create((_theme, runtime) => ({
   },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   day: { minWidth: 44 * runtime.fontScale },
-  times: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  times: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 4,
+  },
 }));

@@ -9,7 +9,7 @@ import { translate } from "@/i18n";
 import type { LoadErrorReason } from "@/state/loadError";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
-import { navigateBack } from "@/ui/Header";
+import { navigateBack } from "@/ui/navigateBack";
 import { Screen, ScreenFrame } from "@/ui/Screen";
 
 export function LoadErrorScreen({ reason }: { reason: LoadErrorReason | "failed" }): ReactElement {

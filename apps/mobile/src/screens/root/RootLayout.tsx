@@ -1,4 +1,5 @@
 import { useFonts } from "expo-font";
+import { usePathname } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -18,6 +19,7 @@ export function RootLayout(): ReactElement | null {
   useForegroundRuns();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const loadStatus = useAppValue(({ runtime }) => runtime.loadStatus.get());
+  const pathname = usePathname();
   const isReady = areFontsLoaded && loadStatus !== "loading";
 
   useEffect(() => {
@@ -29,11 +31,12 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <SystemAppearance />
         <DialogProvider>
           {loadStatus === "loaded" ? <RootNavigator /> : <LoadErrorScreen reason={loadStatus} />}
         </DialogProvider>
-        <ToastHost />
+        <ToastHost hasFloatingButton={pathname === "/lists"} />
+        {/* Last, so that the screens have subscribed to the theme when it first changes. */}
+        <SystemAppearance />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

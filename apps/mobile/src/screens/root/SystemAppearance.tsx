@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, useLayoutEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { UnistylesRuntime, useUnistyles } from "react-native-unistyles";
 
 import { useApp, useAppValue } from "@/components/appContext";
@@ -11,7 +11,7 @@ export function SystemAppearance(): ReactElement {
   const { device } = useApp().services;
   const { theme } = useUnistyles();
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     device.setAppearance(appearance);
     UnistylesRuntime.setAdaptiveThemes(appearance === "system");
     if (appearance !== "system") UnistylesRuntime.setTheme(appearance);

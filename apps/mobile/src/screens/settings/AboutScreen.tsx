@@ -2,13 +2,22 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { MAX_LOG_ENTRY_COUNT } from "@/domain/logEntry";
+import { DUPLICATE_WINDOW_MINUTES, MAX_AUTOMATIC_TEXTS_PER_HOUR } from "@/domain/replyHistory";
 import { translate } from "@/i18n";
+import { formatCount } from "@/i18n/format";
 import { RowGroup } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { BackHeader } from "@/ui/Header";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
+
+const LIMITS = {
+  windowMinutes: DUPLICATE_WINDOW_MINUTES,
+  textsPerHour: MAX_AUTOMATIC_TEXTS_PER_HOUR,
+  entryCount: formatCount(MAX_LOG_ENTRY_COUNT),
+};
 
 const SECTIONS = [
   {
@@ -47,8 +56,8 @@ export function AboutScreen(): ReactElement {
               <Row
                 key={name}
                 icon={icon}
-                title={translate(`settings.about.${name}`)}
-                caption={translate(`settings.about.${name}Caption`)}
+                title={translate(`settings.about.${name}`, LIMITS)}
+                caption={translate(`settings.about.${name}Caption`, LIMITS)}
               />
             ))}
           </RowGroup>

@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { resetData, switchMode } from "@/automation/actions/resetActions";
+import type { App } from "@/automation/app";
 import { useApp } from "@/components/appContext";
 import { useConfirmedAction } from "@/components/useAction";
 import type { Mode } from "@/domain/settings";
@@ -15,16 +17,21 @@ export function DataSection({ mode }: { mode: Mode }): ReactElement {
   const otherMode = mode === "owner" ? "assistant" : "owner";
   const message = translate(`settings.erasedData.${mode}`);
 
-  const switchQuestion = {
+  const switchConfirmation = {
     title: translate(`settings.switchMode.titles.${otherMode}`),
     message,
     confirmLabel: translate("settings.switchMode.confirm"),
   };
-  const resetQuestion = {
+  const resetConfirmation = {
     title: translate("settings.reset.title"),
     message,
     confirmLabel: translate("settings.reset.confirm"),
   };
+
+  async function switchToOtherMode(app: App): Promise<void> {
+    await switchMode(app, otherMode);
+    if (otherMode === "owner") router.replace("/permissions");
+  }
 
   return (
     <Section title={translate("settings.dataSection")}>
@@ -34,7 +41,7 @@ export function DataSection({ mode }: { mode: Mode }): ReactElement {
             icon="swap-horizontal-outline"
             title={translate("settings.switchMode.action")}
             caption={translate(`settings.switchMode.captions.${otherMode}`)}
-            onPress={() => runConfirmedAction(switchQuestion, (app) => switchMode(app, otherMode))}
+            onPress={() => runConfirmedAction(switchConfirmation, switchToOtherMode)}
           />
         )}
         <PressableRow
@@ -42,7 +49,7 @@ export function DataSection({ mode }: { mode: Mode }): ReactElement {
           tone="danger"
           title={translate("settings.reset.action")}
           caption={translate("settings.reset.caption")}
-          onPress={() => runConfirmedAction(resetQuestion, resetData)}
+          onPress={() => runConfirmedAction(resetConfirmation, resetData)}
         />
       </RowGroup>
     </Section>

@@ -69,6 +69,7 @@ export function createNotifications(): Notifications {
 
   return {
     showNotification,
+    dismissNotification: (id) => ExpoNotifications.dismissNotificationAsync(id),
     dismissAllNotifications: () => ExpoNotifications.dismissAllNotificationsAsync(),
     getPushToken,
     onPushReceived,

@@ -111,7 +111,7 @@ describe("getToken", () => {
     ]);
   });
 
-  it("registers again when the relay has forgotten the device", async () => {
+  it("registers again when the relay has deleted the device", async () => {
     const { gateway, state } = createGateway([[401], [201, REGISTRATION]]);
     await gateway.getToken();
 
@@ -161,7 +161,7 @@ describe("fetchAlerts", () => {
 });
 
 describe("unregisterDevice", () => {
-  it.each([204, 401])("forgets the secret after status %i", async (status) => {
+  it.each([204, 401])("deletes the secret after status %i", async (status) => {
     const { gateway, state } = createGateway([[status]]);
     await gateway.unregisterDevice();
 

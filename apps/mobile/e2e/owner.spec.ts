@@ -16,11 +16,11 @@ test("a missed call gets a text and a log entry", async () => {
   await expect(owner.getText("(202) 555-0143")).toBeVisible();
 });
 
-test("a reload keeps the entry and repeats no text", async ({ page }) => {
+test("a reload repeats no text", async ({ page }) => {
   await owner.getText(/^Sent$/).waitFor();
   await page.reload();
 
-  await expect(owner.getText("(202) 555-0143")).toBeVisible();
+  await owner.getText("(202) 555-0143").waitFor();
   await expect(owner.getSentTexts()).toHaveCount(1);
 });
 
@@ -44,4 +44,33 @@ test("a swipe reveals a list entry's Delete button", async ({ page }) => {
   await owner.pressControl("Delete Hillside School");
 
   await expect(owner.getText("Hillside School removed")).toBeVisible();
+});
+
+test("a double tap on Done closes one callback", async ({ page }) => {
+  await owner.changePhone(({ phone }) => phone.missCall("+13125550110"));
+  await owner.pressControl("To call back: 2");
+  await page.getByRole("button", { name: "Done with (312)" }).dblclick({ delay: 40 });
+  await owner.getText("marked as done").waitFor();
+
+  await expect(page.getByRole("button", { name: "Done with (202)" })).toBeVisible();
+});
+
+test("icons have the chosen dark theme's colours after a restart", async ({ page }) => {
+  await owner.pressControl("Settings", "tab");
+  await owner.pressControl("Dark", "radio");
+  await page.reload();
+
+  const tabIcon = page.getByRole("tab", { name: "Settings" }).locator("[aria-hidden]");
+  await expect(tabIcon).toHaveCSS("color", "rgb(138, 166, 255)");
+});
+
+test("switching from assistant to owner opens Permissions", async () => {
+  for (const expectedTab of ["Log", "Alerts"]) {
+    await owner.pressControl(expectedTab, "tab");
+    await owner.pressControl("Settings", "tab");
+    await owner.pressControl("Switch mode");
+    await owner.pressControl("Erase and switch");
+  }
+
+  await expect(owner.getText("Needed to reply")).toBeVisible();
 });
