@@ -6,6 +6,7 @@ import {
   loadOwnerSample,
   loadPairedSample,
   pressButton,
+  pressSheetButton,
   runSteps,
   selectOption,
   selectTab,
@@ -74,7 +75,7 @@ export const LOG_STATES: ScreenState[] = [
   [
     "log-clear",
     "Clear the log?",
-    runSteps(openFilledLog, pressButton("More options"), pressButton("Clear log")),
+    runSteps(openFilledLog, pressButton("More options"), pressSheetButton("Clear log")),
   ],
 
   ["log-detail-sent", "Sent to Front desk", openEntryWith({ alertStatus: "sent" })],
@@ -104,7 +105,7 @@ export const LOG_STATES: ScreenState[] = [
       changePhone(({ phone }) => {
         phone.smsSender.resultPromise = new Promise(() => undefined);
       }),
-      pressButton("Resend"),
+      pressSheetButton("Resend"),
     ),
   ],
   [
@@ -118,6 +119,7 @@ export const LOG_STATES: ScreenState[] = [
     "Not texted again",
     openEntryWith({
       smsStatus: "skipped_duplicate",
+      attempts: 0,
       alertStatus: "sent",
       alertReceivedAt: RECEIPT_TIME,
     }),
@@ -131,17 +133,17 @@ export const LOG_STATES: ScreenState[] = [
     (reason): ScreenState => [
       `log-detail-skipped-${reason.replace("_", "-")}`,
       "Not texted",
-      openEntryWith({ smsStatus: `skipped_${reason}` }),
+      openEntryWith({ smsStatus: `skipped_${reason}`, attempts: 0 }),
     ],
   ),
   [
     "log-add-to-list",
     "Hidden from your assistant",
-    runSteps(openFailedEntry, pressButton("Add to list")),
+    runSteps(openFailedEntry, pressSheetButton("Add to list")),
   ],
   [
     "log-detail-blocked",
     "This number is blocked",
-    runSteps(openFailedEntry, pressButton("Add to list"), pressButton("Blocked")),
+    runSteps(openFailedEntry, pressSheetButton("Add to list"), pressButton("Blocked")),
   ],
 ];

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import type { PreviewPage } from "../previewPage";
 
 export type Step = (preview: PreviewPage) => Promise<unknown>;
@@ -23,6 +25,14 @@ export const reloadPage: Step = (preview) => preview.page.reload();
 
 export function pressButton(name: string): Step {
   return (preview) => preview.pressControl(name);
+}
+
+/** Waits for the sheet to open, because an earlier click would scroll the page to reach it. */
+export function pressSheetButton(name: string): Step {
+  return runSteps(
+    (preview) => expect(preview.getText(name)).toBeInViewport({ ratio: 1 }),
+    pressButton(name),
+  );
 }
 
 export function selectTab(name: string): Step {

@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { RefreshControl, ScrollView, View } from "react-native";
 
 import { SCREEN_PADDING } from "./theme";
 
@@ -13,7 +13,7 @@ export interface ListLayoutProps {
   estimatedItemHeight: number;
   /** Space for what overlaps the end of the list, such as a floating button. */
   bottomInset?: number;
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  refresh?: { refreshing: boolean; onRefresh: () => void };
 }
 
 interface VirtualListProps<Item> extends ListLayoutProps {
@@ -31,6 +31,26 @@ export function VirtualList<Item extends { id: string }>({
   bottomInset = 0,
   refresh,
 }: VirtualListProps<Item>): ReactElement {
+  const contentStyle = {
+    flexGrow: 1,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: SCREEN_PADDING,
+    paddingBottom: SCREEN_PADDING + bottomInset,
+  };
+
+  if (items.length === 0) {
+    // In a plain scroll view, the empty state can fill and centre in the remaining height.
+    return (
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refresh && <RefreshControl {...refresh} />}
+      >
+        {header}
+        {emptyState}
+      </ScrollView>
+    );
+  }
   return (
     <View testID="virtual-list" style={LIST_STYLE}>
       <LegendList
@@ -40,16 +60,10 @@ export function VirtualList<Item extends { id: string }>({
         recycleItems={false}
         estimatedItemSize={estimatedItemHeight}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        refreshing={refresh?.isRefreshing}
-        onRefresh={refresh?.onRefresh}
+
+        {...refresh}
         style={LIST_STYLE}
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingLeft: SCREEN_PADDING,
-          paddingRight: SCREEN_PADDING,
-          paddingBottom: SCREEN_PADDING + bottomInset,
-        }}
+        contentContainerStyle={contentStyle}
       />
     </View>
   );

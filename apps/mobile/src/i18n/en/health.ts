@@ -21,7 +21,7 @@ export const health = {
     battery_optimized: "To save battery, Android may stop replies after a few days.",
     hibernation: "Android will pause Ringback if you don't open it for a few months.",
   },
-  permissionsGranted: "Everything needed to reply is allowed",
+  permissionsGranted: "Everything needed is granted",
   battery: {
     title: "Battery use",
     unrestricted: "Unrestricted",

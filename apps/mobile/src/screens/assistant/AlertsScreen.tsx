@@ -31,7 +31,7 @@ export function AlertsScreen(): ReactElement {
         records={alerts}
         Row={AlertRow}
         estimatedItemHeight={65}
-        refresh={{ isRefreshing, onRefresh }}
+        refresh={{ refreshing: isRefreshing, onRefresh }}
         header={
           <View style={styles.header}>
             {alerts.length > 0 && pairingCode !== null ? (
