@@ -25,6 +25,7 @@ export function DayList({ records, Row, ...layoutProps }: DayListProps): ReactEl
     <VirtualList
       {...layoutProps}
       items={items}
+      recycleItems
       renderItem={(item) => <DayListItem {...item} Row={Row} />}
     />
   );

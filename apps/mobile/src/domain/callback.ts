@@ -2,6 +2,7 @@ import { getCallerNumbers } from "./caller";
 import { isConnectedCall, type CallLogRow } from "./callLog";
 import type { LogEntry } from "./logEntry";
 import { getCallerMembership, type MembershipLookup } from "./numberList";
+import { getNumberSuffix } from "./phoneNumber";
 import { DAY_MS, toTimestamp } from "./time";
 
 const CALLBACK_WINDOW_MS = 7 * DAY_MS;
@@ -49,8 +50,10 @@ export function findReturnedCalls(
   rows: readonly CallLogRow[],
   homeRegion: string,
 ): LogEntry[] {
+  const suffixes = new Set(entries.map((entry) => getNumberSuffix(entry.number)));
   const lastConnectedTimes = new Map<string | null, number>();
   for (const row of rows.filter(isConnectedCall)) {
+    if (!suffixes.has(getNumberSuffix(row.number))) continue;
     const { number, alternateNumber } = getCallerNumbers(row, homeRegion);
     for (const reading of [number, alternateNumber]) {
       const previousTime = lastConnectedTimes.get(reading) ?? 0;

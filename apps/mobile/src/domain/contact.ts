@@ -1,4 +1,5 @@
-import { containsNumberSuffix, normalizePhoneNumber } from "./phoneNumber";
+import { extractDigits } from "./dialString";
+import { getNumberSuffix, normalizePhoneNumber } from "./phoneNumber";
 
 interface ContactNumber {
   /** The number as the user saved it. */
@@ -17,8 +18,10 @@ export function findContact(
   normalizedNumber: string,
   homeRegion: string,
 ): Contact | null {
+  // Parsing is slow, so only the numbers that contain the suffix are parsed.
+  const suffix = getNumberSuffix(normalizedNumber);
   const isMatch = ({ number }: ContactNumber): boolean =>
-    containsNumberSuffix(number, normalizedNumber) &&
+    extractDigits(number).includes(suffix) &&
     normalizePhoneNumber(number, homeRegion) === normalizedNumber;
   return contacts.find((contact) => contact.numbers.some(isMatch)) ?? null;
 }

@@ -63,9 +63,9 @@ export function parseTypedNumber(input: string, region: string): PhoneNumberResu
   return { error: lengthError === "TOO_LONG" ? "too_long" : "invalid" };
 }
 
-/** A fast pre-check without parsing. False means that `input` is not `normalizedNumber`. */
-export function containsNumberSuffix(input: string, normalizedNumber: string): boolean {
-  return extractDigits(input).includes(normalizedNumber.slice(-SUFFIX_LENGTH));
+/** Returns the last digits, which are the same in every format of a number. */
+export function getNumberSuffix(number: string): string {
+  return extractDigits(number).slice(-SUFFIX_LENGTH);
 }
 
 function splitCallingCode(number: string): [callingCode: string | null, nationalNumber: string] {

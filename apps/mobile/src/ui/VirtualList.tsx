@@ -19,12 +19,15 @@ export interface ListLayoutProps {
 interface VirtualListProps<Item> extends ListLayoutProps {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
+  /** Reuses mounted items for other records. Only for items without state of their own. */
+  recycleItems?: boolean;
 }
 
 /** Fills the rest of a screen, and mounts only the items near the viewport. */
 export function VirtualList<Item extends { id: string }>({
   items,
   renderItem,
+  recycleItems = false,
   header,
   emptyState,
   estimatedItemHeight,
@@ -57,7 +60,7 @@ export function VirtualList<Item extends { id: string }>({
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderItem(item)}
-        recycleItems={false}
+        recycleItems={recycleItems}
         estimatedItemSize={estimatedItemHeight}
         ListHeaderComponent={header}
 
