@@ -88,7 +88,7 @@ describe("call selection", () => {
   it("still texts the caller when the contacts stay unreadable", async () => {
     jest.spyOn(phone.contacts, "listContacts").mockRejectedValue(new Error("Provider died"));
     await phone.missCall(CALLER);
-    await phone.advanceTime(2 * MINUTE_MS);
+    await phone.advanceTime(3 * MINUTE_MS);
 
     expect(phone.getTextedNumbers()).toEqual([CALLER]);
   });

@@ -3,6 +3,7 @@ import uuid from "react-native-uuid";
 import { isMissedCall, type CallLogRow } from "@/domain/callLog";
 import type { Contact } from "@/domain/contact";
 import { createLogEntry } from "@/domain/missedCall";
+import { applyCancellationRules } from "@/domain/queuedWork";
 import { getRecentReplies } from "@/domain/replyHistory";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/domain/time";
 import type { Write } from "@/state/database";
@@ -15,19 +16,22 @@ const SCAN_OVERLAP_MS = DAY_MS;
 /** `scanStart` advances in steps, so that most scans write nothing. */
 const SCAN_START_STEP_MS = HOUR_MS;
 const RECENT_CALL_AGE_MS = 2 * MINUTE_MS;
+const CONTACTS_RETRY_COUNT = 2;
+const MAX_CONTACTS_WAIT_MS = 30 * MINUTE_MS;
 
 function isRecentCall(call: CallLogRow, now: number): boolean {
   return call.startedAt <= now && now - call.startedAt < RECENT_CALL_AGE_MS;
 }
 
-/** A failed read rejects while the calls are recent, so that it is retried. Then callers are unknown. */
+/** A failed read rejects at first, so that it is retried. After that, every caller is unknown. */
 async function readContacts(app: App, calls: readonly CallLogRow[]): Promise<Contact[]> {
   const { clock, contacts, logger } = app.services;
   if (calls.length === 0 || !hasPermission(app, "contacts")) return [];
   try {
     return await contacts.listContacts();
   } catch (error) {
-    if (calls.every((call) => isRecentCall(call, clock.now()))) throw error;
+    const canWait = calls.every((call) => clock.now() - call.startedAt < MAX_CONTACTS_WAIT_MS);
+    if (canWait && app.runtime.failedRunCount.get() < CONTACTS_RETRY_COUNT) throw error;
     logger.logError("Reading the contacts failed", error);
     return [];
   }
@@ -61,13 +65,16 @@ function logMissedCall(app: App, call: CallLogRow, contacts: readonly Contact[])
     if (settings.get().mode !== "owner") return [];
     const now = app.services.clock.now();
     const { homeRegion, simCards } = app.runtime.device.get();
+    const rules = getOwnerRules(app);
+    // A queued text that is about to be cancelled must not make this call a duplicate.
+    const entries = log.getAll().map((entry) => applyCancellationRules(entry, rules, now));
     const entry = createLogEntry(uuid.v4(), call, {
-      ...getOwnerRules(app),
+      ...rules,
       now,
       homeRegion,
       simCards,
       contacts,
-      recentReplies: [...getRecentReplies(log.getAll(), now), ...clearedReplies.getAll()],
+      recentReplies: [...getRecentReplies(entries, now), ...clearedReplies.getAll()],
     });
     return [handledCalls.prepareMarkers([call]), log.preparePut(entry === null ? [] : [entry])];
   });

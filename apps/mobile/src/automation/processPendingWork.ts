@@ -14,7 +14,8 @@ import { syncAlertReceipts } from "./syncAlertReceipts";
 import { syncAssistantDevice } from "./syncAssistantDevice";
 import { syncNativeState } from "./syncNativeState";
 
-const REPEAT_DELAY_MS = MINUTE_MS;
+const MIN_REPEAT_DELAY_MS = MINUTE_MS;
+const MAX_REPEAT_DELAY_MS = 30 * MINUTE_MS;
 
 type RunTrigger = "foreground" | "background";
 
@@ -24,10 +25,13 @@ function recordBackgroundRun({ stores, services }: App): Promise<void> {
   return stores.automationState.update({ lastBackgroundRunAt: services.clock.now() });
 }
 
-/** The failed run may have left a call or a text waiting, so it is repeated. */
-async function scheduleRepeatRun({ stores, services }: App): Promise<void> {
-  if (!stores.settings.get().automationOn) return;
-  await services.scheduler.setAlarm(services.clock.now() + REPEAT_DELAY_MS);
+/** A failed run may have left a call or a text waiting, so it is repeated with backoff. */
+async function scheduleRepeatRun({ stores, runtime, services }: App): Promise<void> {
+  const mayBeAutomating =
+    stores.settings.get().automationOn || runtime.loadStatus.get() === "failed";
+  if (!mayBeAutomating || !services.device.supportsOwnerMode) return;
+  const delay = MIN_REPEAT_DELAY_MS * 2 ** (runtime.failedRunCount.get() - 1);
+  await services.scheduler.setAlarm(services.clock.now() + Math.min(delay, MAX_REPEAT_DELAY_MS));
 }
 
 function notifyRunFailed(app: App): Promise<void> {
@@ -43,8 +47,8 @@ function getStages(mode: Mode | null, trigger: RunTrigger): Step[][] {
   if (mode !== "owner") return [[syncNativeState, syncAssistantDevice]];
   const isForeground = trigger === "foreground";
   return [
-    [syncNativeState, processMissedCalls],
-    [closeReturnedCalls],
+    [syncNativeState, closeReturnedCalls],
+    [processMissedCalls],
     [sendReplies, deliverAlerts, isForeground ? refreshDiagnostics : recordBackgroundRun],
     [syncPauseNotification, removeExpiredRecords, syncAssistantDevice],
     isForeground ? [syncAlertReceipts] : [],
@@ -79,13 +83,17 @@ export async function processPendingWork(
   app: App,
   trigger: RunTrigger = "foreground",
 ): Promise<void> {
+  const { failedRunCount, loadStatus } = app.runtime;
+  const wasLoaded = loadStatus.get() === "loaded";
   const hasSucceeded = (await runStep(app, loadApp)) && (await runStages(app, trigger));
-  const hadFailed = app.runtime.hasRunFailed.get();
-  app.runtime.hasRunFailed.set(!hasSucceeded);
+  const hadFailed = failedRunCount.get() > 0;
+  failedRunCount.set(hasSucceeded ? 0 : failedRunCount.get() + 1);
+
   if (!hasSucceeded) {
     await runStep(app, scheduleRepeatRun);
     if (trigger === "background" && !hadFailed) await runStep(app, notifyRunFailed);
-  } else if (hadFailed) {
+  } else if (hadFailed || !wasLoaded) {
+    // The notification may be an earlier process's.
     await runStep(app, dismissRunFailure);
   }
 }

@@ -59,6 +59,13 @@ describe("a failed text", () => {
     expect(phone.getEntries()).toMatchObject([{ smsError: "expired", attempts: 1 }]);
   });
 
+  it("notifies the owner when it expires", async () => {
+    phone.clock.setTime(START_TIME + 25 * HOUR_MS);
+    await phone.rebootPhone();
+
+    expect(phone.notifications.shown).toMatchObject([{ target: { kind: "logEntry" } }]);
+  });
+
   it("is attempted three times in all", async () => {
     await phone.advanceTime(HOUR_MS);
 

@@ -42,7 +42,6 @@ async function sendReply(app: App, entryId: string): Promise<void> {
   });
 
   const entry = log.getById(entryId);
-  if (entry?.smsError === "expired") await notifyTextFailed(app, entry);
   if (entry === undefined || !isAttemptInProgress(entry)) return;
   await storeResult(app, entryId, await sendSms(app, entry));
 }
@@ -61,12 +60,12 @@ export function sendReplies(app: App): Promise<void> {
       await storeResult(app, entry.id, "unconfirmed");
     }
     for (;;) {
+      await cancelDisallowedWork(app);
       const now = app.services.clock.now();
       const dueEntry = log.getAll().findLast((entry) => getDueTime(app, entry) <= now);
       if (dueEntry === undefined) break;
       await sendReply(app, dueEntry.id);
     }
-    await cancelDisallowedWork(app);
     await scheduleNextAttempt(app);
   });
 }

@@ -39,6 +39,23 @@ describe("the duplicate window", () => {
     expect(phone.getTextedNumbers()).toEqual([CALLER]);
   });
 
+  it("does not count an overdue retry that the same run cancels", async () => {
+    phone.smsSender.errorCode = "no_service";
+    await phone.missCall(CALLER);
+    phone.smsSender.errorCode = null;
+    phone.clock.offsetMs += 25 * HOUR_MS;
+    await phone.missCall(CALLER);
+
+    expect(phone.getSmsStatuses()).toEqual(["failed", "sent"]);
+  });
+
+  it("covers both forms of an Argentine mobile number", async () => {
+    await phone.missCall("+5491123456789");
+    await phone.missCall("+541123456789");
+
+    expect(phone.getTextedNumbers()).toHaveLength(1);
+  });
+
   it("does not count a retry that Clear log has dropped", async () => {
     phone.smsSender.errorCode = "no_service";
     await phone.missCall(CALLER);

@@ -11,7 +11,7 @@ import { useConfirmedAction } from "./useAction";
 /** Tells the user of a failed run and of records that cannot be read. */
 export function StorageNotices(): ReactElement {
   const app = useApp();
-  const hasRunFailed = useAppValue(({ runtime }) => runtime.hasRunFailed.get());
+  const hasRunFailed = useAppValue(({ runtime }) => runtime.failedRunCount.get() > 0);
   const unreadableCount = useAppValue(({ stores }) => stores.database.getUnreadableKeys().length);
   const runConfirmedAction = useConfirmedAction();
   const removalConfirmation = {

@@ -1,8 +1,8 @@
 import { getCallerNumbers } from "./caller";
 import { isConnectedCall, type CallLogRow } from "./callLog";
 import type { LogEntry } from "./logEntry";
+import { getCallerKey, getNumberSuffix } from "./numberComparison";
 import { getCallerMembership, type MembershipLookup } from "./numberList";
-import { getNumberSuffix } from "./phoneNumber";
 import { DAY_MS, toTimestamp } from "./time";
 
 const CALLBACK_WINDOW_MS = 7 * DAY_MS;
@@ -30,16 +30,20 @@ export function listCallbacks(
   now: number,
 ): Callback[] {
   const callbacks = new Map<string, Callback>();
-  const closedNumbers = new Set<string>();
+  const closedKeys = new Set<string>();
   for (const entry of getCallbackWindowEntries(entries, now)) {
-    const { number, callAt } = entry;
+    const callerKey = getCallerKey(entry.number);
     const isFollowedUp = entry.followUp !== null || entry.alertHandledAt !== null;
     if (isFollowedUp || getCallerMembership(entry, getMembership) === "blocked") {
-      closedNumbers.add(number);
+      closedKeys.add(callerKey);
     }
-    if (closedNumbers.has(number)) continue;
-    const callback = callbacks.get(number) ?? { latestEntry: entry, callCount: 0 };
-    callbacks.set(number, { ...callback, callCount: callback.callCount + 1, firstCallAt: callAt });
+    if (closedKeys.has(callerKey)) continue;
+    const callback = callbacks.get(callerKey) ?? { latestEntry: entry, callCount: 0 };
+    callbacks.set(callerKey, {
+      ...callback,
+      callCount: callback.callCount + 1,
+      firstCallAt: entry.callAt,
+    });
   }
   return [...callbacks.values()];
 }
@@ -51,16 +55,16 @@ export function findReturnedCalls(
   homeRegion: string,
 ): LogEntry[] {
   const suffixes = new Set(entries.map((entry) => getNumberSuffix(entry.number)));
-  const lastConnectedTimes = new Map<string | null, number>();
+  const lastConnectedTimes = new Map<string, number>();
   for (const row of rows.filter(isConnectedCall)) {
     if (!suffixes.has(getNumberSuffix(row.number))) continue;
     const { number, alternateNumber } = getCallerNumbers(row, homeRegion);
-    for (const reading of [number, alternateNumber]) {
+    for (const reading of [number, alternateNumber ?? number].map(getCallerKey)) {
       const previousTime = lastConnectedTimes.get(reading) ?? 0;
       lastConnectedTimes.set(reading, Math.max(previousTime, row.startedAt));
     }
   }
   return entries.filter(
-    (entry) => (lastConnectedTimes.get(entry.number) ?? 0) > Date.parse(entry.callAt),
+    (entry) => (lastConnectedTimes.get(getCallerKey(entry.number)) ?? 0) > Date.parse(entry.callAt),
   );
 }

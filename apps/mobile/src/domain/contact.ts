@@ -1,5 +1,6 @@
 import { extractDigits } from "./dialString";
-import { getNumberSuffix, normalizePhoneNumber } from "./phoneNumber";
+import { getCallerKey, getNumberSuffix } from "./numberComparison";
+import { normalizePhoneNumber } from "./phoneNumber";
 
 interface ContactNumber {
   /** The number as the user saved it. */
@@ -22,7 +23,7 @@ export function findContact(
   const suffix = getNumberSuffix(normalizedNumber);
   const isMatch = ({ number }: ContactNumber): boolean =>
     extractDigits(number).includes(suffix) &&
-    normalizePhoneNumber(number, homeRegion) === normalizedNumber;
+    getCallerKey(normalizePhoneNumber(number, homeRegion) ?? "") === getCallerKey(normalizedNumber);
   return contacts.find((contact) => contact.numbers.some(isMatch)) ?? null;
 }
 

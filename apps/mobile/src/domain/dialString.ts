@@ -2,7 +2,7 @@ const DIGIT = /\p{Nd}/u;
 const NON_ASCII_CHARACTERS = /[^ -~]/gu;
 const LETTER = /\p{L}/u;
 const EXTENSION_SEPARATOR = /[,;#]|ext|x/i;
-export const MIN_SUBSCRIBER_DIGITS = 7;
+const MIN_SUBSCRIBER_DIGITS = 7;
 
 /** Unicode encodes every script's digits as consecutive runs from zero to nine. */
 function toLatinDigit(character: string): string {

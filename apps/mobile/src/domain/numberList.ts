@@ -1,8 +1,7 @@
 import * as v from "valibot";
 
 import type { CallerNumbers } from "./caller";
-import { MIN_SUBSCRIBER_DIGITS } from "./dialString";
-import { isPartialFormOf } from "./phoneNumber";
+import { getCallerKey, isPartialFormOf } from "./numberComparison";
 
 export const LIST_NAMES = ["whitelist", "private", "blocked"] as const;
 
@@ -22,28 +21,33 @@ export type ListCandidate = Pick<ListEntry, "number" | "name">;
 export type ListMembership = ListName | "unreadable" | null;
 export type MembershipLookup = (normalizedNumber: string) => ListMembership;
 
+const MIN_MATCHING_DIGITS = 6;
 const MEMBERSHIPS_BY_PRECEDENCE = ["blocked", "unreadable", "private", "whitelist"] as const;
 
 function selectMembership(memberships: readonly ListMembership[]): ListMembership {
   return MEMBERSHIPS_BY_PRECEDENCE.find((membership) => memberships.includes(membership)) ?? null;
 }
 
-/** Without an exact match, the lookup tries partial forms, which some networks send as caller ID. */
+/** Some networks send a partial caller ID. A listed short code matches only itself. */
+function isSameCaller(listedNumber: string, callerNumber: string): boolean {
+  if (getCallerKey(listedNumber) === getCallerKey(callerNumber)) return true;
+  if (!listedNumber.startsWith("+")) return false;
+  return isPartialFormOf(callerNumber, listedNumber) || isPartialFormOf(listedNumber, callerNumber);
+}
+
+/** If two forms of one number are listed, the stricter list applies. */
 export function createMembershipLookup(entries: readonly ListEntry[]): MembershipLookup {
   const entriesBySuffix = new Map<string, ListEntry[]>();
   for (const entry of entries) {
-    const suffix = entry.number.slice(-MIN_SUBSCRIBER_DIGITS);
+    const suffix = entry.number.slice(-MIN_MATCHING_DIGITS);
     entriesBySuffix.set(suffix, [...(entriesBySuffix.get(suffix) ?? []), entry]);
   }
 
   return (number) => {
-    const candidates = entriesBySuffix.get(number.slice(-MIN_SUBSCRIBER_DIGITS));
+    const candidates = entriesBySuffix.get(number.slice(-MIN_MATCHING_DIGITS));
     if (candidates === undefined) return null;
-    const matches = candidates.filter(
-      (entry) => isPartialFormOf(entry.number, number) || isPartialFormOf(number, entry.number),
-    );
-    const exactMatch = matches.find((entry) => entry.number === number);
-    return exactMatch?.list ?? selectMembership(matches.map((entry) => entry.list));
+    const matches = candidates.filter((entry) => isSameCaller(entry.number, number));
+    return selectMembership(matches.map((entry) => entry.list));
   };
 }
 

@@ -7,7 +7,7 @@ import {
   type PhoneNumber,
 } from "libphonenumber-js/max";
 
-import { extractDialString, extractDigits, hasLetters } from "./dialString";
+import { extractDialString, hasLetters } from "./dialString";
 
 const SHORT_CODE = /^\d{2,8}$/;
 /** Number metadata lags behind new ranges, so a number this long needs only a possible length. */
@@ -15,7 +15,6 @@ const MIN_UNVERIFIED_NATIONAL_DIGITS = 9;
 const SATELLITE_CALLING_CODES = ["870", "881", "882", "883"];
 /** Still common in address books and caller IDs. */
 const RETIRED_MEXICAN_MOBILE_PREFIX = /^\+521(?=\d{10}$)/;
-const SUFFIX_LENGTH = 4;
 
 type PhoneNumberError = "empty" | "has_letters" | "too_short" | "too_long" | "invalid";
 type PhoneNumberResult = { number: string } | { error: PhoneNumberError };
@@ -61,25 +60,6 @@ export function parseTypedNumber(input: string, region: string): PhoneNumberResu
   const lengthError = validatePhoneNumberLength(dialString, toCountryCode(region));
   if (lengthError === "TOO_SHORT" || SHORT_CODE.test(dialString)) return { error: "too_short" };
   return { error: lengthError === "TOO_LONG" ? "too_long" : "invalid" };
-}
-
-/** Returns the last digits, which are the same in every format of a number. */
-export function getNumberSuffix(number: string): string {
-  return extractDigits(number).slice(-SUFFIX_LENGTH);
-}
-
-function splitCallingCode(number: string): [callingCode: string | null, nationalNumber: string] {
-  const parsed = parsePhoneNumberFromString(number);
-  return parsed === undefined ? [null, number] : [parsed.countryCallingCode, parsed.nationalNumber];
-}
-
-/** True if `partialNumber` is `number` without its plus sign, area code or mobile prefix. */
-export function isPartialFormOf(partialNumber: string, number: string): boolean {
-  const [partialCallingCode, partialNationalNumber] = splitCallingCode(partialNumber);
-  const [callingCode, nationalNumber] = splitCallingCode(number);
-  if (partialCallingCode === null) return number.endsWith(partialNumber);
-  if (partialCallingCode === callingCode) return nationalNumber.endsWith(partialNationalNumber);
-  return number === `+${partialNationalNumber}`;
 }
 
 function hasPremiumRate(parsed: PhoneNumber): boolean {

@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import * as v from "valibot";
 
 import type { LogEntry } from "./logEntry";
+import { getCallerKey } from "./numberComparison";
 import { isTextQueued } from "./replyAttempt";
 import { HOUR_MS, toTimestamp } from "./time";
 
@@ -62,7 +63,7 @@ export function isDuplicateCall(
   now: number,
 ): boolean {
   return replies.some((reply) => {
-    if (reply.number !== number) return false;
+    if (getCallerKey(reply.number) !== getCallerKey(number)) return false;
     const intervalMinutes = Math.abs(dayjs(startedAt).diff(reply.callAt, "minute", true));
     return intervalMinutes <= DUPLICATE_WINDOW_MINUTES || isRepliedBetween(reply, startedAt, now);
   });

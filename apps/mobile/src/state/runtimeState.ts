@@ -31,7 +31,8 @@ export interface RuntimeState {
   fullLogStatus: ObservableValue<LoadStatus>;
   /** The time of the latest run, which screens use as the current time. */
   now: ObservableValue<number>;
-  hasRunFailed: ObservableValue<boolean>;
+  /** The runs that have failed since the last successful one. */
+  failedRunCount: ObservableValue<number>;
   device: ObservableValue<DeviceState>;
   diagnostics: ObservableValue<Diagnostics | null>;
   /** The result of the latest sync with the relay. */
@@ -45,7 +46,7 @@ export function createRuntimeState({ clock, device }: Services): RuntimeState {
     loadStatus: createObservableValue<LoadStatus | LoadErrorReason>("loading"),
     fullLogStatus: createObservableValue<LoadStatus>("loading"),
     now: createObservableValue(clock.now()),
-    hasRunFailed: createObservableValue(false),
+    failedRunCount: createObservableValue(0),
     device: createObservableValue<DeviceState>({
       grantedPermissions: [],
       simCards: [],

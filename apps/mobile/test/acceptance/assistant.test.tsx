@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { formatPairingCode, parsePairingCode } from "@/domain/pairingCode";
 
@@ -98,7 +99,7 @@ describe("the open app", () => {
   it.each([
     ["a push", () => phone.notifications.pushes.emit()],
     ["a reconnection", () => phone.setAirplaneMode(false)],
-    ["a pull to refresh", () => fireEvent(screen.getByText("No alerts yet."), "refresh")],
+    ["a pull to refresh", () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh")],
   ])("fetches alerts on %s", async (_description, triggerSync) => {
     queueAlert();
     await simulateEvent(triggerSync);

@@ -8,8 +8,8 @@ type HomeRoute = "/home" | "/alerts";
 
 function openTarget(target: NotificationTarget, homeRoute: HomeRoute): void {
   if (target.kind === "home") {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(homeRoute);
+    if (router.canDismiss()) router.dismissTo(homeRoute);
+    else router.navigate(homeRoute);
     return;
   }
   const pathname = target.kind === "alert" ? "/alert/[id]" : "/entry/[id]";
