@@ -11,7 +11,7 @@ databaseUrl.pathname = "/ringback_e2e";
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: "75%",
+  workers: "100%",
   timeout: 180_000,
   expect: { timeout: 45_000 },
   reporter: "dot",

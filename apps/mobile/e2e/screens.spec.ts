@@ -7,6 +7,7 @@ import { PreviewPage } from "./previewPage";
 import { SCREEN_STATES } from "./states";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../../screenshots");
+const CAPTURES_SCREENSHOTS = process.env.CAPTURE_SCREENSHOTS === "1";
 const VIEWPORTS = [
   { width: 412, height: 892 },
   { width: 320, height: 640 },
@@ -14,7 +15,7 @@ const VIEWPORTS = [
 const ANIMATION_DURATION_MS = 500;
 const MIN_TOUCH_SIZE = 48;
 
-test.use({ viewport: VIEWPORTS[0], deviceScaleFactor: 2 });
+test.use({ viewport: VIEWPORTS[0], deviceScaleFactor: CAPTURES_SCREENSHOTS ? 2 : 1 });
 
 async function openPreview(page: Page) {
   const session = await page.context().newCDPSession(page);
@@ -65,6 +66,7 @@ for (const [name, expectedText, setUpState, expectedError] of SCREEN_STATES) {
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      if (!CAPTURES_SCREENSHOTS) continue;
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${viewport.width}`, `${name}.png`),
         style: "aside { display: none }",
